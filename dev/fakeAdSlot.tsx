@@ -1,0 +1,5 @@
+import type { AdSlot } from '../src/services/ads/AdSlot';
+
+export function createFakeAdSlot(): AdSlot {
+  return {};
+}

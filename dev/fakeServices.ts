@@ -1,0 +1,33 @@
+import type { Services } from '../src/services/Services';
+import { createFakeAdSlot } from './fakeAdSlot';
+import { createFakeAppLock } from './fakeAppLock';
+import { createFakeBilling } from './fakeBilling';
+import { createFakeCalendar } from './fakeCalendar';
+import { createFakeCardCapture } from './fakeCardCapture';
+import type { FakeDevice } from './fakeDevice';
+import { createFakeFilePicker } from './fakeFilePicker';
+import { createFakeHaptics } from './fakeHaptics';
+import { createFakeLiveActivities } from './fakeLiveActivities';
+import { createFakeNotifications } from './fakeNotifications';
+import { createFakePush } from './fakePush';
+import { createFakeSoundPlayer } from './fakeSoundPlayer';
+import { createFakeWidgets } from './fakeWidgets';
+
+/** The fakes that the browser preview and the tests share. */
+export function createFakeServices(device: FakeDevice) {
+  return {
+    device,
+    adSlot: createFakeAdSlot(),
+    haptics: createFakeHaptics(),
+    push: createFakePush(device),
+    billing: createFakeBilling(device),
+    notifications: createFakeNotifications(device),
+    soundPlayer: createFakeSoundPlayer(device),
+    calendar: createFakeCalendar(device),
+    appLock: createFakeAppLock(device),
+    cardCapture: createFakeCardCapture(device),
+    filePicker: createFakeFilePicker(device),
+    widgets: createFakeWidgets(device),
+    liveActivities: createFakeLiveActivities(device),
+  } satisfies Partial<Services>;
+}

@@ -1,0 +1,5 @@
+import type { EventRecord } from '../../domain/records/recordTypes';
+
+export function LiveActivityTile(_props: { event: EventRecord }) {
+  return null;
+}

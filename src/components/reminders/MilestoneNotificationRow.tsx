@@ -1,0 +1,3 @@
+export function MilestoneNotificationRow(_props: { isOn: boolean; onChange(isOn: boolean): void }) {
+  return null;
+}

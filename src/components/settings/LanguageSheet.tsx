@@ -1,0 +1,3 @@
+export function LanguageSheet(_props: { onClose(): void }) {
+  return null;
+}

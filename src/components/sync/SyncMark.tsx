@@ -1,0 +1,5 @@
+import type { EventRecord } from '../../domain/records/recordTypes';
+
+export function SyncMark(_props: { event: EventRecord; color: string }) {
+  return null;
+}

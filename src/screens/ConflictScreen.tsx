@@ -1,0 +1,3 @@
+export function ConflictScreen() {
+  return null;
+}

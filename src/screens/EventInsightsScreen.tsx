@@ -1,0 +1,3 @@
+export function EventInsightsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SharedEventScreen() {
+  return null;
+}

@@ -1,0 +1,50 @@
+import type { AdSlot } from './ads/AdSlot';
+import type { AppLockService } from './appLock/AppLockService';
+import type { AuthService } from './auth/AuthService';
+import type { Backend } from './backend/Backend';
+import type { BillingService } from './billing/BillingService';
+import type { Calendar } from './calendar/Calendar';
+import type { CardCapture } from './cardCapture/CardCapture';
+import type { Cryptography } from './cryptography/Cryptography';
+import type { DatabaseFile } from './database/DatabaseFile';
+import type { Device } from './device/Device';
+import type { FileDirectory } from './fileDirectory/FileDirectory';
+import type { FilePicker } from './filePicker/FilePicker';
+import type { FileSharing } from './fileSharing/FileSharing';
+import type { Haptics } from './haptics/Haptics';
+import type { KeyValueStore } from './keyValueStore/KeyValueStore';
+import type { Keychain } from './keychain/Keychain';
+import type { LiveActivityService } from './liveActivities/LiveActivityService';
+import type { MediaStore } from './mediaStore/MediaStore';
+import type { Notifications } from './notifications/Notifications';
+import type { PhotoPicker } from './photoPicker/PhotoPicker';
+import type { PushService } from './push/PushService';
+import type { SoundPlayer } from './soundPlayer/SoundPlayer';
+import type { WidgetService } from './widgets/WidgetService';
+
+/** Everything outside the app's own code. The entry point supplies it. */
+export interface Services {
+  device: Device;
+  keychain: Keychain;
+  keyValueStore: KeyValueStore;
+  cryptography: Cryptography;
+  databaseFile: DatabaseFile;
+  photoDirectory: FileDirectory;
+  photoPicker: PhotoPicker;
+  haptics: Haptics;
+  fileSharing: FileSharing;
+  push: PushService;
+  billing: BillingService;
+  notifications: Notifications;
+  soundPlayer: SoundPlayer;
+  calendar: Calendar;
+  appLock: AppLockService;
+  cardCapture: CardCapture;
+  filePicker: FilePicker;
+  widgets: WidgetService;
+  liveActivities: LiveActivityService;
+  auth: AuthService;
+  backend: Backend;
+  mediaStore: MediaStore;
+  adSlot: AdSlot;
+}

@@ -1,0 +1,5 @@
+import type { AppLockService } from './AppLockService';
+
+export function createPhoneAppLock(): AppLockService {
+  return {};
+}

@@ -1,0 +1,30 @@
+export type BackendErrorCode =
+  | 'unavailable'
+  | 'deadline-exceeded'
+  | 'unauthenticated'
+  | 'permission-denied'
+  | 'invalid-argument'
+  | 'not-found'
+  | 'already-exists'
+  | 'failed-precondition'
+  | 'resource-exhausted'
+  | 'internal';
+
+export class BackendError extends Error {
+  constructor(
+    readonly code: BackendErrorCode,
+    message: string,
+    readonly details?: unknown,
+  ) {
+    super(message);
+  }
+}
+
+export interface Backend {
+  /** Calls a Cloud Function with the signed-in user's ID token. Rejects with a BackendError. */
+  call(functionName: string, request: unknown): Promise<unknown>;
+  /** Reports `users/{uid}.revision` now and whenever it changes. */
+  subscribeToRevision(uid: string, listener: (revision: number) => void): () => void;
+  /** The public URL of an HTTP function. */
+  getFunctionUrl(functionName: string): string;
+}

@@ -1,0 +1,5 @@
+import type { CardCapture } from './CardCapture';
+
+export function createPhoneCardCapture(): CardCapture {
+  return {};
+}

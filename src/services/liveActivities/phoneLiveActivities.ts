@@ -1,0 +1,5 @@
+import type { LiveActivityService } from './LiveActivityService';
+
+export function createPhoneLiveActivities(): LiveActivityService {
+  return {};
+}

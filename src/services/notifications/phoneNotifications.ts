@@ -1,0 +1,5 @@
+import type { Notifications } from './Notifications';
+
+export function createPhoneNotifications(): Notifications {
+  return {};
+}

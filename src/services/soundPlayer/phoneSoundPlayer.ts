@@ -1,0 +1,5 @@
+import type { SoundPlayer } from './SoundPlayer';
+
+export function createPhoneSoundPlayer(): SoundPlayer {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { EventTheme } from './EventTheme';
+
+export const PREMIUM_THEMES: EventTheme[] = [];

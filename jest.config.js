@@ -11,6 +11,7 @@ const ESM_PACKAGES = [
   'react-error-boundary',
   'temporal-',
   'jose',
+  'make-plural',
 ];
 
 const transformIgnorePatterns = [

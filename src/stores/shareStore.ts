@@ -1,15 +1,159 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import {
+  type SharedView,
+  sharedViewSchema,
+  type ShareLink,
+  slugSchema,
+} from '../domain/sharing/shareLink';
+import { createTaskQueue } from '../domain/taskQueue';
+import { MINUTE_MS, SECOND_MS } from '../domain/time/localTime';
+import type { DatabaseChange } from '../services/database/database';
+import { createLinkRequests, isNotFoundError } from './sharing/linkRequests';
+import type { StoredLink } from './sharing/storedLinks';
 import type { CoreStores, Stores } from './Stores';
 
+/** A revocation is permanent, so it waits until the deletion can no longer be undone. */
+export const DELETION_DELAY_MS = 8 * SECOND_MS;
+export const RETRY_DELAY_MS = MINUTE_MS;
+
 export interface ShareState {
+  /** The result of the latest exchange with the server. */
+  status: 'idle' | 'loading' | 'failed';
+  /** Resolves to the event's active link, which is created if it has none. Needs a connection. */
+  createLink(eventId: string): Promise<ShareLink>;
+  /** Resolves when the revocation has been sent or, failing that, queued. */
+  revokeLink(slug: string): Promise<void>;
+  /** Reads the account's links, then sends pending updates and revocations. Never rejects. */
+  synchronize(): Promise<void>;
+  /** Resolves to null if the link is revoked or unknown. */
+  readSharedView(slug: string): Promise<SharedView | null>;
   start(): () => void;
 }
 
 export type ShareStore = StoreApi<ShareState>;
 
-export function createShareStore(
-  _stores: CoreStores & Pick<Stores, 'account' | 'entitlement' | 'achievements'>,
-): ShareStore {
-  return createStore<ShareState>(() => ({ start: () => () => undefined }));
+export function createShareStore(stores: CoreStores & Pick<Stores, 'account'>): ShareStore {
+  const { services, records, account, device, diagnostics } = stores;
+  const requests = createLinkRequests(stores);
+  const enqueue = createTaskQueue();
+  const getUserId = () => account.getState().user?.uid;
+
+  function queueRevocations(shouldRevoke: (link: StoredLink) => boolean) {
+    return requests.updateLinks((links) =>
+      links.map((link) => (shouldRevoke(link) ? { ...link, isRevoking: true } : link)),
+    );
+  }
+
+  const isEventDeleted = (link: StoredLink) => records.getState().deleted.event.has(link.eventId);
+
+  async function exchangeChanges({ shouldPull }: { shouldPull: boolean }) {
+    if (shouldPull) await queueRevocations(isEventDeleted);
+    const ownerId = getUserId();
+    if (!ownerId || !device.getState().isOnline) return;
+
+    if (shouldPull) {
+      await requests.pullLinks(ownerId);
+      // Another device may have shared an event that has been deleted on this one.
+      await queueRevocations(isEventDeleted);
+    }
+    await requests.pushChanges(ownerId);
+  }
+
+  function runExchange(options: { shouldPull: boolean }) {
+    return enqueue(async () => {
+      store.setState({ status: 'loading' });
+      try {
+        await exchangeChanges(options);
+        store.setState({ status: 'idle' });
+      } catch (error) {
+        diagnostics.getState().logError('shares.synchronize', error);
+        store.setState({ status: 'failed' });
+      }
+    });
+  }
+
+  function start() {
+    const { synchronize } = store.getState();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function scheduleSynchronize(delayMs: number) {
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        timer = undefined;
+        void synchronize();
+      }, delayMs);
+    }
+
+    function handleCommit({ put = [] }: DatabaseChange) {
+      const sources = put.filter(({ type }) => type === 'event' || type === 'reset');
+      if (sources.some(({ type, deletedAt }) => type === 'event' && deletedAt !== null)) {
+        scheduleSynchronize(DELETION_DELAY_MS);
+      }
+      if (sources.length > 0) void runExchange({ shouldPull: false });
+    }
+
+    async function handleUserChange(previousUserId: string | undefined) {
+      // Queued revocations stay, and are sent when their owner next signs in.
+      await enqueue(() =>
+        requests.updateLinks((links) =>
+          links.filter((link) => link.ownerId !== previousUserId || link.isRevoking),
+        ),
+      ).catch((error) => diagnostics.getState().logError('shares.signOut', error));
+      await synchronize();
+    }
+
+    const stopFunctions = [
+      records.getState().subscribeToCommits(handleCommit),
+      account.subscribe(({ user }, previous) => {
+        if (user?.uid !== previous.user?.uid) void handleUserChange(previous.user?.uid);
+      }),
+      device.subscribe(({ isOnline, isForeground }, previous) => {
+        const hasReconnected = isOnline && !previous.isOnline;
+        const hasResumed = isForeground && !previous.isForeground;
+        // Timers do not run in the background.
+        const isTimerSuspended = !isForeground && previous.isForeground && timer !== undefined;
+        if (hasReconnected || hasResumed || isTimerSuspended) void synchronize();
+      }),
+      store.subscribe(({ status }) => {
+        if (status === 'failed' && timer === undefined) scheduleSynchronize(RETRY_DELAY_MS);
+      }),
+      () => clearTimeout(timer),
+    ];
+    void synchronize();
+    return () => stopFunctions.forEach((stop) => stop());
+  }
+
+  const store: ShareStore = createStore<ShareState>(() => ({
+    status: 'idle',
+
+    createLink: (eventId) =>
+      enqueue(async () => {
+        const ownerId = getUserId();
+        if (!ownerId) throw new Error(`Creating a link for event ${eventId} needs an account`);
+        // Otherwise the server would return a link whose revocation is queued.
+        await requests.pushChanges(ownerId);
+        return requests.createLink(ownerId, eventId);
+      }),
+
+    async revokeLink(slug) {
+      await queueRevocations((link) => link.slug === slug);
+      await runExchange({ shouldPull: false });
+    },
+
+    synchronize: () => runExchange({ shouldPull: true }),
+
+    async readSharedView(slug) {
+      if (!slugSchema.safeParse(slug).success) return null;
+      try {
+        return sharedViewSchema.parse(await services.backend.call('getSharedEvent', { slug }));
+      } catch (error) {
+        if (isNotFoundError(error)) return null;
+        throw error;
+      }
+    },
+
+    start,
+  }));
+  return store;
 }

@@ -1,5 +1,11 @@
+import { toByteArray } from 'base64-js';
+import { captureRef } from 'react-native-view-shot';
+
 import type { CardCapture } from './CardCapture';
 
 export function createPhoneCardCapture(): CardCapture {
-  return {};
+  return {
+    capturePng: async (view) =>
+      toByteArray(await captureRef(view, { format: 'png', result: 'base64' })),
+  };
 }

@@ -1,5 +1,5 @@
 import type { AdSlot } from '../src/services/ads/AdSlot';
 
 export function createFakeAdSlot(): AdSlot {
-  return {};
+  return { Banner: () => null };
 }

@@ -1,3 +1,3 @@
 import type { AdSlot } from '../../services/ads/AdSlot';
 
-export const premiumAdSlot: AdSlot = {};
+export const premiumAdSlot: AdSlot = { Banner: () => null };

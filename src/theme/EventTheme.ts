@@ -25,4 +25,6 @@ export interface EventTheme {
   accentColor: string;
   /** Returns the children of an `<svg>` whose viewBox is `0 0 width height`. */
   renderArtwork(frame: ArtworkFrame): string;
+  /** An animated theme's second layer, which fades in and out over the artwork. */
+  renderMotionLayer?(frame: ArtworkFrame): string;
 }

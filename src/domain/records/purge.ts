@@ -10,10 +10,14 @@ function isExpired({ deletedAt, syncState }: StoredRecord, nowMs: number): boole
   return nowMs - Date.parse(deletedAt) >= DELETED_RETENTION_DAYS * DAY_MS;
 }
 
-/** Soft deletes past their retention, and the records that belong to such an event. */
+/** Soft deletes and losing versions past their retention, and the records of such an event. */
 export function listExpiredRecords(collection: RecordCollection, nowMs: number): StoredRecord[] {
   return listAllRecords(collection).filter((record) => {
-    const deletedEvent = 'eventId' in record && collection.deleted.event.get(record.eventId);
-    return isExpired(record, nowMs) || (deletedEvent && isExpired(deletedEvent, nowMs));
+    if (record.type === 'losingVersion') return Date.parse(record.expiresAt) <= nowMs;
+    if (isExpired(record, nowMs)) return true;
+    // A pending record stays, because an edit on another device can still restore its event.
+    if (!('eventId' in record) || record.syncState === 'pending') return false;
+    const deletedEvent = collection.deleted.event.get(record.eventId);
+    return deletedEvent !== undefined && isExpired(deletedEvent, nowMs);
   });
 }

@@ -1,14 +1,17 @@
-export type BackendErrorCode =
-  | 'unavailable'
-  | 'deadline-exceeded'
-  | 'unauthenticated'
-  | 'permission-denied'
-  | 'invalid-argument'
-  | 'not-found'
-  | 'already-exists'
-  | 'failed-precondition'
-  | 'resource-exhausted'
-  | 'internal';
+export const BACKEND_ERROR_CODES = [
+  'unavailable',
+  'deadline-exceeded',
+  'unauthenticated',
+  'permission-denied',
+  'invalid-argument',
+  'not-found',
+  'already-exists',
+  'failed-precondition',
+  'resource-exhausted',
+  'internal',
+] as const;
+
+export type BackendErrorCode = (typeof BACKEND_ERROR_CODES)[number];
 
 export class BackendError extends Error {
   constructor(

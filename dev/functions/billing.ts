@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from '../../functions/src/common/dependencies';
+
+export function createDevBillingFunctions(_dependencies: FunctionDependencies) {
+  return {};
+}

@@ -1,0 +1,98 @@
+import { once } from 'node:events';
+import { copyFileSync, mkdirSync, mkdtempSync, writeFileSync } from 'node:fs';
+import { type AddressInfo, createServer } from 'node:net';
+import { join } from 'node:path';
+
+import { type BuildContext, context } from 'esbuild';
+
+import { BUILD_OPTIONS } from '../../functions/buildOptions';
+import functionsPackage from '../../functions/package.json';
+import type { EmulatorPorts } from '../emulatorAddress';
+
+const ROOT_DIRECTORY = join(__dirname, '../..');
+/** Inside the repository, so that the bundle resolves its `node_modules`. */
+const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'dev/functions/lib');
+
+const PORT_NAMES = [
+  'auth',
+  'firestore',
+  'functions',
+  'websocket',
+  'hub',
+  'logging',
+  'eventarc',
+  'tasks',
+] as const;
+
+type Ports = Record<(typeof PORT_NAMES)[number], number>;
+
+export interface EmulatorProject {
+  directory: string;
+  ports: EmulatorPorts;
+  bundler: BuildContext;
+}
+
+async function findFreePorts(host: string): Promise<Ports> {
+  const servers = PORT_NAMES.map(() => createServer().listen(0, host));
+  await Promise.all(servers.map((server) => once(server, 'listening')));
+  const ports = servers.map((server) => (server.address() as AddressInfo).port);
+  await Promise.all(servers.map((server) => once(server.close(), 'close')));
+  return Object.fromEntries(PORT_NAMES.map((name, index) => [name, ports[index]])) as Ports;
+}
+
+function createFirebaseConfig(host: string, { websocket, firestore, ...otherPorts }: Ports) {
+  return {
+    firestore: { rules: 'firestore.rules' },
+    functions: { source: 'functions' },
+    emulators: {
+      ...Object.fromEntries(
+        Object.entries(otherPorts).map(([name, port]) => [name, { host, port }]),
+      ),
+      firestore: { host, port: firestore, websocketPort: websocket },
+      ui: { enabled: false },
+      // The rules tests use a project id of their own.
+      singleProjectMode: false,
+    },
+  };
+}
+
+/**
+ * Writes a Firebase project with the dev build of the functions. Each call gets its own directory
+ * and ports, so that tests can run beside `npm run dev`.
+ */
+export async function createEmulatorProject(
+  host: string,
+  fixedPorts?: EmulatorPorts,
+): Promise<EmulatorProject> {
+  const bundlerOptions = {
+    ...BUILD_OPTIONS,
+    entryPoints: [join(ROOT_DIRECTORY, 'dev/functions/index.ts')],
+    // The CLI's discovery process does not inherit the environment, and the Admin SDK would probe
+    // for Google Cloud's metadata server.
+    banner: { js: "process.env.METADATA_SERVER_DETECTION = 'none';" },
+  };
+  const ports = { ...(await findFreePorts(host)), ...fixedPorts };
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  const directory = mkdtempSync(join(OUTPUT_DIRECTORY, 'project-'));
+  const { main, engines, dependencies } = functionsPackage;
+
+  mkdirSync(join(directory, 'functions'));
+  writeFileSync(
+    join(directory, 'functions/package.json'),
+    JSON.stringify({ main, engines, dependencies }),
+  );
+  writeFileSync(
+    join(directory, 'firebase.json'),
+    JSON.stringify(createFirebaseConfig(host, ports)),
+  );
+  copyFileSync(
+    join(ROOT_DIRECTORY, 'firebase/firestore.rules'),
+    join(directory, 'firestore.rules'),
+  );
+
+  return {
+    directory,
+    ports: { auth: ports.auth, firestore: ports.firestore, functions: ports.functions },
+    bundler: await context({ ...bundlerOptions, outfile: join(directory, 'functions', main) }),
+  };
+}

@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from '../common/dependencies';
+
+export function createSyncFunctions(_dependencies: FunctionDependencies) {
+  return {};
+}

@@ -1,0 +1,45 @@
+import { type FirebaseOptions, initializeApp } from 'firebase/app';
+import { type Auth, initializeAuth, inMemoryPersistence, type Persistence } from 'firebase/auth';
+import { type Firestore, getFirestore } from 'firebase/firestore';
+import { type Functions, getFunctions } from 'firebase/functions';
+
+import { createFirebaseAuth } from '../auth/firebaseAuth';
+import type { IdentityProviders } from '../auth/IdentityProviders';
+import { createFirebaseBackend } from '../backend/firebaseBackend';
+import type { Services } from '../Services';
+
+export const FUNCTIONS_REGION = 'us-central1';
+
+export interface FirebaseClient {
+  auth: Auth;
+  stagingAuth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+/** Makes no request unless `persistence` holds a login. */
+export function createFirebaseClient(
+  options: FirebaseOptions,
+  persistence: Persistence,
+  appName = 'yonday',
+): FirebaseClient {
+  const app = initializeApp(options, appName);
+  const stagingApp = initializeApp(options, `${appName}-staging`);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    stagingAuth: initializeAuth(stagingApp, { persistence: inMemoryPersistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}
+
+export function createFirebaseServices(
+  { auth, stagingAuth, firestore, functions }: FirebaseClient,
+  functionsUrl: string,
+  identityProviders: IdentityProviders,
+): Pick<Services, 'auth' | 'backend'> {
+  return {
+    auth: createFirebaseAuth(auth, stagingAuth, identityProviders),
+    backend: createFirebaseBackend(functions, firestore, functionsUrl),
+  };
+}

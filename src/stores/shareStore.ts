@@ -33,7 +33,9 @@ export interface ShareState {
 
 export type ShareStore = StoreApi<ShareState>;
 
-export function createShareStore(stores: CoreStores & Pick<Stores, 'account'>): ShareStore {
+export function createShareStore(
+  stores: CoreStores & Pick<Stores, 'account' | 'entitlement' | 'achievements'>,
+): ShareStore {
   const { services, records, account, device, diagnostics } = stores;
   const requests = createLinkRequests(stores);
   const enqueue = createTaskQueue();

@@ -25,6 +25,7 @@ export async function checkAccountEntitlement(
   { services: { backend }, records, account, clock }: CoreStores & Pick<Stores, 'account'>,
   transfer: boolean,
 ) {
+  if (!account.getState().isLoaded) await account.getState().refresh();
   const uid = account.getState().user?.uid;
   await accountEntitlementCache.update(records, (cache) => (cache?.uid === uid ? cache : null));
   if (uid === undefined) return;

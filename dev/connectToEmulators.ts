@@ -2,14 +2,19 @@ import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { createFirebaseClient, FUNCTIONS_REGION } from '../src/services/firebase/firebaseClient';
-import { EMULATOR_PROJECT_ID, type EmulatorAddress } from './emulatorAddress';
+import { createFirebaseClient } from '../src/services/firebase/firebaseClient';
+import {
+  EMULATOR_PROJECT_ID,
+  type EmulatorAddress,
+  getEmulatorFunctionsUrl,
+} from './emulatorAddress';
 
 export function connectToEmulators(
-  { host, ports }: EmulatorAddress,
+  address: EmulatorAddress,
   persistence: Persistence,
   appName?: string,
 ) {
+  const { host, ports } = address;
   const options = { projectId: EMULATOR_PROJECT_ID, apiKey: EMULATOR_PROJECT_ID };
   const client = createFirebaseClient(options, persistence, appName);
   for (const auth of [client.auth, client.stagingAuth]) {
@@ -17,6 +22,5 @@ export function connectToEmulators(
   }
   connectFirestoreEmulator(client.firestore, host, ports.firestore);
   connectFunctionsEmulator(client.functions, host, ports.functions);
-  const functionsUrl = `http://${host}:${ports.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
-  return { client, functionsUrl };
+  return { client, functionsUrl: getEmulatorFunctionsUrl(address) };
 }

@@ -1,3 +1,5 @@
+import { FUNCTIONS_REGION } from '../src/domain/functionsUrl';
+
 /** The `demo-` prefix keeps the Firebase CLI away from any real project. */
 export const EMULATOR_PROJECT_ID = 'demo-yonday';
 
@@ -19,3 +21,7 @@ export const DEFAULT_EMULATOR_PORTS: EmulatorPorts = {
   firestore: 8080,
   functions: 5001,
 };
+
+export function getEmulatorFunctionsUrl({ host, ports }: EmulatorAddress): string {
+  return `http://${host}:${ports.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
+}

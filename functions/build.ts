@@ -1,11 +1,10 @@
-import { buildSync } from 'esbuild';
+import { join } from 'node:path';
 
-import { BUILD_OPTIONS } from './buildOptions';
+import { build } from 'esbuild';
 
-buildSync({
-  ...BUILD_OPTIONS,
-  absWorkingDir: __dirname,
-  entryPoints: ['src/index.ts'],
-  outfile: 'lib/index.js',
-  logLevel: 'info',
+import { getBuildOptions } from './buildOptions';
+
+build(getBuildOptions(join(__dirname, 'src/index.ts'), join(__dirname, 'lib'))).catch(() => {
+  // esbuild has printed the errors.
+  process.exitCode = 1;
 });

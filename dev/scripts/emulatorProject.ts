@@ -5,9 +5,9 @@ import { join } from 'node:path';
 
 import { type BuildContext, context } from 'esbuild';
 
-import { BUILD_OPTIONS } from '../../functions/buildOptions';
+import { getBuildOptions } from '../../functions/buildOptions';
 import functionsPackage from '../../functions/package.json';
-import type { EmulatorPorts } from '../emulatorAddress';
+import { type EmulatorPorts, getEmulatorFunctionsUrl } from '../emulatorAddress';
 
 const ROOT_DIRECTORY = join(__dirname, '../..');
 /** Inside the repository, so that the bundle resolves its `node_modules`. */
@@ -56,6 +56,15 @@ function createFirebaseConfig(host: string, { websocket, firestore, ...otherPort
   };
 }
 
+function createBundler(outputDirectory: string): Promise<BuildContext> {
+  return context({
+    ...getBuildOptions(join(ROOT_DIRECTORY, 'dev/functions/index.ts'), outputDirectory),
+    // The CLI's discovery process does not inherit the environment, and the Admin SDK would probe
+    // for Google Cloud's metadata server.
+    banner: { js: "process.env.METADATA_SERVER_DETECTION = 'none';" },
+  });
+}
+
 /**
  * Writes a Firebase project with the dev build of the functions. Each call gets its own directory
  * and ports, so that tests can run beside `npm run dev`.
@@ -64,13 +73,6 @@ export async function createEmulatorProject(
   host: string,
   fixedPorts?: EmulatorPorts,
 ): Promise<EmulatorProject> {
-  const bundlerOptions = {
-    ...BUILD_OPTIONS,
-    entryPoints: [join(ROOT_DIRECTORY, 'dev/functions/index.ts')],
-    // The CLI's discovery process does not inherit the environment, and the Admin SDK would probe
-    // for Google Cloud's metadata server.
-    banner: { js: "process.env.METADATA_SERVER_DETECTION = 'none';" },
-  };
   const ports = { ...(await findFreePorts(host)), ...fixedPorts };
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const directory = mkdtempSync(join(OUTPUT_DIRECTORY, 'project-'));
@@ -85,6 +87,10 @@ export async function createEmulatorProject(
     join(directory, 'firebase.json'),
     JSON.stringify(createFirebaseConfig(host, ports)),
   );
+  writeFileSync(
+    join(directory, 'functions/.env'),
+    `SHARE_BASE_URL=${getEmulatorFunctionsUrl({ host, ports })}/share\n`,
+  );
   copyFileSync(
     join(ROOT_DIRECTORY, 'firebase/firestore.rules'),
     join(directory, 'firestore.rules'),
@@ -93,6 +99,6 @@ export async function createEmulatorProject(
   return {
     directory,
     ports: { auth: ports.auth, firestore: ports.firestore, functions: ports.functions },
-    bundler: await context({ ...bundlerOptions, outfile: join(directory, 'functions', main) }),
+    bundler: await createBundler(join(directory, 'functions/lib')),
   };
 }

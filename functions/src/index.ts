@@ -1,4 +1,5 @@
 import { createAccountFunctions } from './account';
+import { createAppleSignIn } from './account/appleSignIn';
 import { createBillingFunctions } from './billing';
 import { createDependencies } from './common/dependencies';
 import { createSharingFunctions } from './sharing';
@@ -9,7 +10,7 @@ const dependencies = createDependencies();
 
 // Each key becomes the name of a deployed function.
 module.exports = {
-  ...createAccountFunctions(dependencies),
+  ...createAccountFunctions(dependencies, createAppleSignIn()),
   ...createBillingFunctions(dependencies),
   ...createSharingFunctions(dependencies),
   ...createSupportFunctions(dependencies),

@@ -1,9 +1,32 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { adoptRecords } from '../domain/records/ownership';
+import {
+  createForeignOwnerFilter,
+  type OwnershipChange,
+  planAdoption,
+  planRelease,
+  planRemoval,
+} from '../domain/records/ownership';
 import { createTaskQueue } from '../domain/taskQueue';
-import type { AuthUser } from '../services/auth/AuthService';
+import type { AuthUser, SignInRequest } from '../services/auth/AuthService';
+import { BackendError } from '../services/backend/Backend';
+import { defineDeviceValue } from './deviceValue';
+import type { RecordData } from './recordStore';
 import type { CoreStores } from './Stores';
+import { syncCheckpoint } from './sync/checkpointValue';
+
+/** The uid that chose to leave other accounts' events on this device. */
+export const foreignEventsKeptBy = defineDeviceValue(
+  'foreignEventsKeptBy',
+  z.string().nullable(),
+  null,
+);
+
+export interface LocalDataChoice {
+  /** Whether the account's records stay on this device. */
+  shouldKeepEvents: boolean;
+}
 
 export interface AccountState {
   /** Set only after the records with no owner have been adopted. */
@@ -12,36 +35,125 @@ export interface AccountState {
   isLoaded: boolean;
   /** Reads the current login. Background work awaits this before it reads `user`. */
   refresh(): Promise<void>;
+  /** Works offline. Kept records keep their owner, so they upload to no other account. */
+  signOut(choice: LocalDataChoice): Promise<void>;
+  /** Rejects with an AuthError or a BackendError, and can then be called again. */
+  deleteAccount(confirmation: SignInRequest, choice: LocalDataChoice): Promise<void>;
+  /** Settles the events that other accounts left on this device. */
+  resolveForeignEvents(choice: LocalDataChoice): Promise<void>;
   start(): () => void;
 }
 
 export type AccountStore = StoreApi<AccountState>;
 
-export function createAccountStore({ services, records, diagnostics }: CoreStores): AccountStore {
-  const { auth } = services;
+export function createAccountStore(stores: CoreStores): AccountStore {
+  const { services, records, photos, diagnostics } = stores;
+  const { auth, backend } = services;
   const enqueue = createTaskQueue();
+  let unconfirmedDeletionUid: string | null = null;
 
-  return createStore<AccountState>((set, get) => ({
-    user: null,
-    isLoaded: false,
+  /** Resets the sync checkpoint, so that the next sync downloads whatever is now missing. */
+  async function changeOwnership(planChange: (data: RecordData) => OwnershipChange) {
+    await records
+      .getState()
+      .commit((data) => ({ ...planChange(data), deviceValues: { [syncCheckpoint.key]: null } }));
+    await photos
+      .getState()
+      .removeUnreferenced()
+      .catch((error) => diagnostics.getState().logError('account.removePhotos', error));
+  }
 
-    refresh: () =>
-      enqueue(async () => {
-        const user = await auth.getUser();
-        if (get().isLoaded && user?.uid === get().user?.uid) return;
-        records.getState().setOwnerId(user?.uid ?? null);
-        if (user)
-          await records.getState().commit((data) => ({ put: adoptRecords(data, user.uid) }));
-        set({ user, isLoaded: true });
-      }),
+  function adoptRecords(uid: string) {
+    return records.getState().commit((data) => {
+      const change = planAdoption(data, uid);
+      if (change.purge.length === 0) return change;
+      return { ...change, deviceValues: { [syncCheckpoint.key]: null } };
+    });
+  }
 
-    start() {
-      const refreshUser = () =>
-        get()
-          .refresh()
-          .catch((error) => diagnostics.getState().logError('account.refresh', error));
-      void refreshUser();
-      return auth.subscribe(refreshUser);
-    },
-  }));
+  /** Resolves to false if the server needs a new sign-in first. */
+  async function repeatDeletion(): Promise<boolean> {
+    try {
+      await backend.call('deleteAccount', {});
+      return true;
+    } catch (error) {
+      if (error instanceof BackendError && error.code === 'failed-precondition') return false;
+      throw error;
+    }
+  }
+
+  async function deleteCloudAccount(uid: string, confirmation: SignInRequest) {
+    // If only the response was lost, the user no longer exists and cannot reauthenticate.
+    if (unconfirmedDeletionUid === uid && (await repeatDeletion())) return;
+    const request = await auth.reauthenticate(confirmation);
+    unconfirmedDeletionUid = uid;
+    await backend.call('deleteAccount', request);
+  }
+
+  return createStore<AccountState>((set, get) => {
+    function endSession() {
+      return enqueue(async () => {
+        await auth.signOut();
+        records.getState().setOwnerId(null);
+        set({ user: null });
+      });
+    }
+
+    function requireUid(): string {
+      const { user } = get();
+      if (!user) throw new Error('This action requires a signed-in user');
+      return user.uid;
+    }
+
+    return {
+      user: null,
+      isLoaded: false,
+
+      refresh: () =>
+        enqueue(async () => {
+          const user = await auth.getUser();
+          if (get().isLoaded && user?.uid === get().user?.uid) return;
+          records.getState().setOwnerId(user?.uid ?? null);
+          // If this write fails, the next launch adopts the records.
+          if (user) {
+            await adoptRecords(user.uid).catch((error) =>
+              diagnostics.getState().logError('account.adopt', error),
+            );
+          }
+          set({ user, isLoaded: true });
+        }),
+
+      async signOut({ shouldKeepEvents }) {
+        const uid = get().user?.uid;
+        await endSession();
+        if (!uid || shouldKeepEvents) return;
+        await changeOwnership((data) => planRemoval(data, (ownerId) => ownerId === uid));
+      },
+
+      async deleteAccount(confirmation, { shouldKeepEvents }) {
+        const uid = requireUid();
+        await deleteCloudAccount(uid, confirmation);
+        await endSession();
+        await changeOwnership((data) =>
+          shouldKeepEvents ? planRelease(data, uid) : planRemoval(data, (id) => id === uid),
+        );
+      },
+
+      async resolveForeignEvents({ shouldKeepEvents }) {
+        const uid = requireUid();
+        await (shouldKeepEvents
+          ? foreignEventsKeptBy.update(records, () => uid)
+          : changeOwnership((data) => planRemoval(data, createForeignOwnerFilter(uid))));
+      },
+
+      start() {
+        const refreshUser = () =>
+          get()
+            .refresh()
+            .catch((error) => diagnostics.getState().logError('account.refresh', error));
+        void refreshUser();
+        return auth.subscribe(refreshUser);
+      },
+    };
+  });
 }

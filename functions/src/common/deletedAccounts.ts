@@ -1,9 +1,11 @@
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
+export const DELETED_ACCOUNTS_COLLECTION = 'deletedAccounts';
+
 /** Exists from the start of an account's deletion until after its last ID token has expired. */
 export function getDeletionMarker(firestore: Firestore, uid: string): DocumentReference {
-  return firestore.collection('deletedAccounts').doc(uid);
+  return firestore.collection(DELETED_ACCOUNTS_COLLECTION).doc(uid);
 }
 
 /**

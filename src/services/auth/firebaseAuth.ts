@@ -17,6 +17,7 @@ import {
   type UserCredential,
 } from 'firebase/auth';
 
+import { createTaskQueue } from '../../domain/taskQueue';
 import {
   AuthError,
   type AuthErrorCode,
@@ -72,6 +73,9 @@ export function createFirebaseAuth(
   stagingAuth: Auth,
   identityProviders: IdentityProviders,
 ): AuthService {
+  // `getUser` waits in this queue, so that it never reports the user of a cancelled attempt.
+  const enqueue = createTaskQueue();
+
   async function getCredential(
     request: SignInRequest,
   ): Promise<{ credential: AuthCredential; appleAuthorizationCode?: string }> {
@@ -92,17 +96,19 @@ export function createFirebaseAuth(
     const { user } = await attempt.catch(throwAuthError);
     await signOut(stagingAuth);
     await auth.authStateReady();
-    assertNotAborted(signal);
-    await updateCurrentUser(auth, user);
-    // The signal can be aborted while the login is being persisted.
-    if (signal?.aborted) await signOut(auth);
-    assertNotAborted(signal);
+    await enqueue(async () => {
+      assertNotAborted(signal);
+      await updateCurrentUser(auth, user);
+      // The signal can be aborted while the login is being persisted.
+      if (signal?.aborted) await signOut(auth);
+      assertNotAborted(signal);
+    });
   }
 
   return {
     async getUser() {
       await auth.authStateReady();
-      return auth.currentUser && toAuthUser(auth.currentUser);
+      return enqueue(async () => auth.currentUser && toAuthUser(auth.currentUser));
     },
 
     subscribe: (listener) => onAuthStateChanged(auth, () => listener()),

@@ -3,12 +3,11 @@ import { type Auth, initializeAuth, inMemoryPersistence, type Persistence } from
 import { type Firestore, getFirestore } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 
+import { FUNCTIONS_REGION } from '../../domain/functionsUrl';
 import { createFirebaseAuth } from '../auth/firebaseAuth';
 import type { IdentityProviders } from '../auth/IdentityProviders';
 import { createFirebaseBackend } from '../backend/firebaseBackend';
 import type { Services } from '../Services';
-
-export const FUNCTIONS_REGION = 'us-central1';
 
 export interface FirebaseClient {
   auth: Auth;

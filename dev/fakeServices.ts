@@ -26,7 +26,7 @@ export function createFakeServices(device: FakeDevice) {
     calendar: createFakeCalendar(device),
     appLock: createFakeAppLock(device),
     cardCapture: createFakeCardCapture(device),
-    filePicker: createFakeFilePicker(device),
+    filePicker: createFakeFilePicker(),
     widgets: createFakeWidgets(device),
     liveActivities: createFakeLiveActivities(device),
   } satisfies Partial<Services>;

@@ -1,0 +1,37 @@
+import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
+
+import { findSupportedTimeZone } from '../time/timeZones';
+
+/** CLDR's territory code for the principal zone of a Windows name. */
+const DEFAULT_TERRITORY = '001';
+
+const WINDOWS_TIME_ZONES = new Map<string, string>(
+  WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === DEFAULT_TERRITORY).map(
+    ({ windowsName, iana }) => [windowsName.toLowerCase(), iana[0]],
+  ),
+);
+
+/** One IANA zone for each set of offset rules in common use. */
+export const PRINCIPAL_TIME_ZONES = [...WINDOWS_TIME_ZONES.values()];
+
+// Other abbreviations are ambiguous: ICU reads BST as Bangladesh, and EST as a zone without DST.
+const IANA_NAME = /^([A-Za-z_]+(\/[\w+-]+){1,2}|CET|EET|WET|[ECMP]ST\d[ECMP]DT)$/;
+
+/** Accepts IANA names, also after a prefix such as `/mozilla.org/20050126_1/`, and Windows names. */
+export function findTimeZoneByName(text: string): string | undefined {
+  const name = text.replace(/"/g, '').trim();
+  if (/^(UTC|GMT|Z|tzone:\/\/Microsoft\/Utc)$/i.test(name)) return 'UTC';
+
+  const segments = name.split('/');
+  // Outlook numbers the repeated definitions of a zone: "Eastern Standard Time 1".
+  const windowsName = name.toLowerCase().replace(/ \d+$/, '');
+  const candidates = [
+    WINDOWS_TIME_ZONES.get(windowsName) ?? '',
+    segments.slice(-3).join('/'),
+    segments.slice(-2).join('/'),
+  ];
+  return candidates
+    .filter((candidate) => IANA_NAME.test(candidate))
+    .map(findSupportedTimeZone)
+    .find(Boolean);
+}

@@ -1,0 +1,135 @@
+import { getNextOccurrence, getOccurrence } from '../occurrences';
+import { CATEGORIES, type Category, type EventSchedule, toKnownCategory } from '../records/event';
+import { getEventChildren, type RecordTables } from '../records/recordTables';
+import type { EventRecord } from '../records/recordTypes';
+import { canCountUp, getStreakSummary } from '../resets';
+import { addLocalDays, addLocalMonths, getWeekday } from '../time/calendar';
+import { getLocalDayMs, toInstantMs } from '../time/localTime';
+
+const MONTH_COUNT = 12;
+export const DENSITY_WEEK_COUNT = 16;
+export const UPCOMING_DAY_COUNT = 30;
+const RANKED_COUNT_UP_COUNT = 3;
+
+export type InsightTables = Pick<RecordTables, 'event' | 'reset'>;
+
+export interface InsightContext {
+  nowMs: number;
+  deviceTimeZone: string;
+  /** 1 (Monday) to 7. */
+  firstWeekday: number;
+}
+
+export interface DensityDay {
+  dayMs: number;
+  isPast: boolean;
+  /** Empty for a past day. */
+  events: EventRecord[];
+}
+
+export interface Overview {
+  /** From the current month. Each occurrence of a repeat counts. */
+  months: { monthMs: number; count: number }[];
+  /** From the current week. */
+  weeks: { weekMs: number; count: number; days: DensityDay[] }[];
+  /** Occurrences in UPCOMING_DAY_COUNT days from today. */
+  upcomingCount: number;
+  /** Longest first, by each event's best streak. */
+  countUps: { event: EventRecord; days: number }[];
+  /** Largest first, without empty categories. */
+  categories: { category: Category; count: number }[];
+}
+
+export function listUnarchivedEvents({ event }: InsightTables): EventRecord[] {
+  return [...event.values()].filter(({ archived }) => !archived);
+}
+
+/** The device's dates on which the event occurs, from `startDayMs` up to but excluding `endDayMs`. */
+export function listOccurrenceDays(
+  schedule: EventSchedule,
+  startDayMs: number,
+  endDayMs: number,
+  deviceTimeZone: string,
+): number[] {
+  const days: number[] = [];
+  const beforeStartMs = toInstantMs(startDayMs, deviceTimeZone) - 1;
+  let occurrence = getNextOccurrence(schedule, beforeStartMs, deviceTimeZone);
+  for (;;) {
+    const dayMs = getLocalDayMs(occurrence.instantMs, deviceTimeZone);
+    if (dayMs >= endDayMs) return days;
+    if (dayMs >= startDayMs) days.push(dayMs);
+    if (schedule.repeat === 'none') return days;
+    occurrence = getOccurrence(schedule, occurrence.index + 1, deviceTimeZone);
+  }
+}
+
+function rankCountUps(tables: InsightTables, { nowMs, deviceTimeZone }: InsightContext) {
+  return listUnarchivedEvents(tables)
+    .filter(canCountUp)
+    .map((event) => {
+      const resets = getEventChildren(tables, 'reset', event.id);
+      return { event, days: getStreakSummary(event, resets, nowMs, deviceTimeZone).bestDays };
+    })
+    .filter(({ days }) => days > 0)
+    .sort((first, second) => second.days - first.days)
+    .slice(0, RANKED_COUNT_UP_COUNT);
+}
+
+function countCategories(events: EventRecord[]): Overview['categories'] {
+  return CATEGORIES.map((category) => ({
+    category,
+    count: events.filter((event) => toKnownCategory(event.category) === category).length,
+  }))
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count);
+}
+
+/** Archived events are excluded. */
+export function getOverview(tables: InsightTables, context: InsightContext): Overview {
+  const { nowMs, deviceTimeZone, firstWeekday } = context;
+  const events = listUnarchivedEvents(tables);
+  const todayMs = getLocalDayMs(nowMs, deviceTimeZone);
+  const firstMonthMs = addLocalDays(todayMs, 1 - new Date(todayMs).getUTCDate());
+  const firstWeekMs = addLocalDays(todayMs, -((getWeekday(todayMs) - firstWeekday + 7) % 7));
+  const endMs = addLocalMonths(firstMonthMs, MONTH_COUNT);
+
+  const eventsByDay = new Map<number, EventRecord[]>();
+  for (const event of events) {
+    for (const dayMs of listOccurrenceDays(event, firstMonthMs, endMs, deviceTimeZone)) {
+      const dayEvents = eventsByDay.get(dayMs) ?? [];
+      dayEvents.push(event);
+      eventsByDay.set(dayMs, dayEvents);
+    }
+  }
+  const countOccurrences = (startDayMs: number, endDayMs: number) =>
+    [...eventsByDay]
+      .filter(([dayMs]) => dayMs >= startDayMs && dayMs < endDayMs)
+      .reduce((sum, [, dayEvents]) => sum + dayEvents.length, 0);
+
+  const months = Array.from({ length: MONTH_COUNT }, (_, index) => {
+    const monthMs = addLocalMonths(firstMonthMs, index);
+    return { monthMs, count: countOccurrences(monthMs, addLocalMonths(monthMs, 1)) };
+  });
+  const weeks = Array.from({ length: DENSITY_WEEK_COUNT }, (_, weekIndex) => {
+    const weekMs = addLocalDays(firstWeekMs, 7 * weekIndex);
+    const days = Array.from({ length: 7 }, (_day, dayIndex) => {
+      const dayMs = addLocalDays(weekMs, dayIndex);
+      const isPast = dayMs < todayMs;
+      return { dayMs, isPast, events: isPast ? [] : (eventsByDay.get(dayMs) ?? []) };
+    });
+    return { weekMs, days, count: days.reduce((sum, day) => sum + day.events.length, 0) };
+  });
+  return {
+    months,
+    weeks,
+    upcomingCount: countOccurrences(todayMs, addLocalDays(todayMs, UPCOMING_DAY_COUNT)),
+    countUps: rankCountUps(tables, context),
+    categories: countCategories(events),
+  };
+}
+
+/** The index of the first item with the highest count. */
+export function findPeakIndex(items: { count: number }[]): number {
+  const counts = items.map(({ count }) => count);
+  return counts.indexOf(Math.max(...counts));
+}

@@ -15,6 +15,8 @@ import { createNotificationFunction } from './notificationFunction';
 import { createPurchaseFunctions } from './purchaseFunctions';
 import { recordPurchase } from './purchases';
 
+jest.mock('firebase-functions/logger');
+
 const apple = createAppStoreSigner();
 let dependencies, play, uid, otherUid, transaction;
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import type { RecordKey, StoredRecord } from '../records/recordTypes';
 import { cursorSchema, INITIAL_CURSOR } from './protocol';
 
 /** What one device knows of its exchange with one account. It commits with the records. */
 export const checkpointSchema = z.object({
-  uid: z.string(),
   deviceId: z.string(),
   cursor: cursorSchema,
   /** By record key: the edits that were sent without an acknowledgement. */
@@ -19,9 +19,15 @@ export const checkpointSchema = z.object({
 
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
-export function createCheckpoint(uid: string, deviceId: string): Checkpoint {
+/** The changes of one sync step, for one transaction. */
+export interface SyncUpdate {
+  put?: StoredRecord[];
+  purge?: RecordKey[];
+  checkpoint: Checkpoint;
+}
+
+export function createCheckpoint(deviceId: string): Checkpoint {
   return {
-    uid,
     deviceId,
     cursor: INITIAL_CURSOR,
     sentMutationIds: {},

@@ -1,0 +1,92 @@
+import { listAllRecords } from '../../domain/records/recordTables';
+import { getPhotoPaths } from '../../domain/records/recordTypes';
+import type { Checkpoint } from '../../domain/sync/checkpoint';
+import { BackendError } from '../../services/backend/Backend';
+import type { CoreStores } from '../Stores';
+import type { SyncSession } from './syncSession';
+import type { StatusAccess } from './syncStatus';
+
+export interface PhotoTransfer {
+  /** Makes the next run ask again for the photos that the MediaStore did not have. */
+  forgetUnavailable(): void;
+  /** Removes, downloads and uploads photos. A failed transfer stays queued. */
+  run(): Promise<void>;
+}
+
+export function createPhotoTransfer(
+  { services, photos }: CoreStores,
+  { session, getStatus, setStatus }: StatusAccess & { session: SyncSession },
+): PhotoTransfer {
+  const { mediaStore, photoDirectory } = services;
+  const getPhotoStates = () => session.getLocalState().checkpoint.photos;
+  let unavailablePaths = new Set<string>();
+
+  function listReferencedPaths(): Set<string> {
+    const records = listAllRecords(session.getLocalState().collection);
+    return new Set(records.filter(({ ownerId }) => ownerId === session.uid).flatMap(getPhotoPaths));
+  }
+
+  function setPhotoState(path: string, state: Checkpoint['photos'][string] | null) {
+    return session.updateCheckpoint(({ photos: { [path]: _previous, ...others } }) => ({
+      photos: state ? { ...others, [path]: state } : others,
+    }));
+  }
+
+  async function removePhoto(path: string) {
+    await mediaStore.remove(path);
+    // An undo during the request can have queued the photo again.
+    if (!listReferencedPaths().has(path)) await setPhotoState(path, null);
+    setStatus({ isPhotoQuotaReached: false });
+  }
+
+  async function downloadPhoto(path: string) {
+    // A pull during the request replaces the set, so this answer cannot hide a newer upload.
+    const currentUnavailablePaths = unavailablePaths;
+    const bytes = await mediaStore.get(path);
+    if (!bytes) return void currentUnavailablePaths.add(path);
+    await photos.getState().write(path, bytes);
+    await setPhotoState(path, 'stored');
+  }
+
+  async function uploadPhoto(path: string) {
+    if (getStatus().isPhotoQuotaReached) return;
+    const bytes = await photos.getState().read(path);
+    try {
+      if (bytes && session.canSend()) await mediaStore.put(path, bytes);
+      if (session.canSend()) await setPhotoState(path, bytes ? 'stored' : null);
+    } catch (error) {
+      if (!(error instanceof BackendError && error.code === 'resource-exhausted')) throw error;
+      setStatus({ isPhotoQuotaReached: true });
+    }
+  }
+
+  /** One photo's failure does not block the others. The first error is thrown at the end. */
+  async function runTransfers(transfers: (() => Promise<void>)[]) {
+    const errors: unknown[] = [];
+    for (const transfer of transfers) {
+      if (session.canSend()) await transfer().catch((error) => errors.push(error));
+    }
+    if (errors.length > 0) throw errors[0];
+  }
+
+  return {
+    forgetUnavailable() {
+      unavailablePaths = new Set();
+    },
+    async run() {
+      const referencedPaths = listReferencedPaths();
+      const localPaths = new Set(referencedPaths.size > 0 ? await photoDirectory.list() : []);
+      const states = getPhotoStates();
+      const removals = Object.keys(states).filter((path) => !referencedPaths.has(path));
+      const downloads = [...referencedPaths].filter(
+        (path) => !localPaths.has(path) && !unavailablePaths.has(path),
+      );
+      const uploads = [...referencedPaths].filter((path) => states[path] === 'queued');
+      await runTransfers([
+        ...removals.map((path) => () => removePhoto(path)),
+        ...uploads.map((path) => () => uploadPhoto(path)),
+        ...downloads.map((path) => () => downloadPhoto(path)),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import {
+  type Checkpoint,
+  checkpointSchema,
+  createCheckpoint,
+  type SyncUpdate,
+} from '../../domain/sync/checkpoint';
+import type { LocalState } from '../../domain/sync/localState';
+import { defineDeviceValue } from '../deviceValue';
+import type { RecordData } from '../recordStore';
+import type { CoreStores } from '../Stores';
+
+/** The exchange with one account, from sign-in to sign-out. */
+export interface SyncSession {
+  uid: string;
+  /** False after sign-out, while offline and while sync is off. Check it before each request. */
+  canSend(): boolean;
+  getLocalState(): LocalState;
+  /** Commits records and checkpoint together. Does nothing after `close`. */
+  commit(planUpdate: (state: LocalState) => SyncUpdate): Promise<void>;
+  updateCheckpoint(getChanges: (checkpoint: Checkpoint) => Partial<Checkpoint>): Promise<void>;
+  close(): void;
+}
+
+export function createSyncSession(stores: CoreStores, uid: string): SyncSession {
+  const { services, records, settings } = stores;
+  // The account store removes the values whose key ends in the uid with that account's records.
+  const checkpointValue = defineDeviceValue(
+    `syncCheckpoint:${uid}`,
+    checkpointSchema,
+    createCheckpoint(services.cryptography.createId()),
+  );
+  let isClosed = false;
+
+  const isOpen = (data: RecordData) => !isClosed && data.ownerId === uid;
+  const toLocalState = (data: RecordData) => ({
+    uid,
+    collection: data,
+    checkpoint: checkpointValue.read(data),
+  });
+  const commit: SyncSession['commit'] = (planUpdate) =>
+    records.getState().commit((data) => {
+      if (!isOpen(data)) return {};
+      const { checkpoint, ...change } = planUpdate(toLocalState(data));
+      return { ...change, deviceValues: { [checkpointValue.key]: checkpoint } };
+    });
+
+  return {
+    uid,
+    canSend: () =>
+      isOpen(records.getState()) && settings.getState().syncOn && services.device.isOnline(),
+    getLocalState: () => toLocalState(records.getState()),
+    commit,
+    updateCheckpoint: (getChanges) =>
+      commit(({ checkpoint }) => ({ checkpoint: { ...checkpoint, ...getChanges(checkpoint) } })),
+    close() {
+      isClosed = true;
+    },
+  };
+}

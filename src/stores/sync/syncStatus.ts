@@ -1,0 +1,59 @@
+import type { StoredRecord } from '../../domain/records/recordTypes';
+import { formatKey, type Rejection } from '../../domain/sync/protocol';
+import { BackendError } from '../../services/backend/Backend';
+
+export type SyncFailure = 'unreachable' | 'signInExpired' | 'unexpected';
+
+export interface SyncProgress {
+  direction: 'backup' | 'restore';
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export interface RejectedEdit {
+  mutationId: string;
+  eventId: string;
+  reason: Rejection['reason'];
+}
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  /** Null unless the transfer needs several requests. */
+  progress: SyncProgress | null;
+  /** Why the latest attempt failed; null after a success. */
+  failure: SyncFailure | null;
+  /** The account's records that are not on the server, the rejected ones included. */
+  pendingCount: number;
+  /** By record key. They are sent again after an edit, a launch or `retry`. */
+  rejectedEdits: Readonly<Record<string, RejectedEdit>>;
+  queuedPhotoCount: number;
+  isPhotoQuotaReached: boolean;
+  hasUnreadableRecords: boolean;
+}
+
+export const IDLE_STATUS: SyncStatus = {
+  isSyncing: false,
+  progress: null,
+  failure: null,
+  pendingCount: 0,
+  rejectedEdits: {},
+  queuedPhotoCount: 0,
+  isPhotoQuotaReached: false,
+  hasUnreadableRecords: false,
+};
+
+export interface StatusAccess {
+  getStatus(): SyncStatus;
+  setStatus(changes: Partial<SyncStatus>): void;
+}
+
+export function isRejected({ rejectedEdits }: SyncStatus, record: StoredRecord): boolean {
+  return rejectedEdits[formatKey(record)]?.mutationId === record.mutationId;
+}
+
+export function toSyncFailure(error: unknown): SyncFailure {
+  const code = error instanceof BackendError ? error.code : null;
+  if (code === 'unavailable' || code === 'deadline-exceeded') return 'unreachable';
+  if (code === 'unauthenticated' || code === 'permission-denied') return 'signInExpired';
+  return 'unexpected';
+}

@@ -23,6 +23,7 @@ export function createSyncStore(
   stores: CoreStores & Pick<Stores, 'account' | 'entitlement'>,
 ): SyncStore {
   const { services, device, settings, records, account, entitlement, diagnostics } = stores;
+  const { logError } = diagnostics.getState();
   const pendingQueue = createPendingQueue(stores);
   let accountSync: AccountSync | null = null;
   let isStarted = false;
@@ -66,16 +67,17 @@ export function createSyncStore(
           void current.pull(revision);
         }),
       };
-      services.push.register().catch((error) => {
-        diagnostics.getState().logError('push.register', error);
-      });
+      services.push.register().catch((error) => logError('push.register', error));
     }
 
     return {
       ...IDLE_STATUS,
 
       async syncNow() {
-        if (!account.getState().isLoaded) await account.getState().refresh();
+        await account
+          .getState()
+          .refresh()
+          .catch((error) => logError('sync.account', error));
         await getAccountSync()?.pull();
       },
 

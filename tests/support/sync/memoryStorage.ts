@@ -14,13 +14,16 @@ function createTransaction(account) {
         .slice(0, limit),
     listEventChildren: async (eventId) => listDocuments((child) => child.eventId === eventId),
     listDueDocuments: async (nowMs, limit) => listDocuments(isDue(nowMs)).slice(0, limit),
-    listPhotoReferences: async (path) => listDocuments(({ photoPaths }) => photoPaths.includes(path)),
+    listPhotoReferences: async (path) =>
+      listDocuments(({ photoPaths }) => photoPaths.includes(path)),
     filterStoredPhotos: async (paths) => paths.filter((path) => account.photos.has(path)),
     getPhoto: async (path) => account.photos.get(path) ?? null,
     hasSubscribed: async () => account.hasSubscribed,
     write({ counters, putDocuments = [], removeKeys = [], putPhoto, removePhotoPaths = [] }) {
       account.counters = counters;
-      putDocuments.forEach((document) => account.documents.set(formatKey(document.record), document));
+      putDocuments.forEach((document) =>
+        account.documents.set(formatKey(document.record), document),
+      );
       removeKeys.forEach((key) => account.documents.delete(key));
       removePhotoPaths.forEach((path) => account.photos.delete(path));
       if (putPhoto) account.photos.set(putPhoto.path, putPhoto.bytes);

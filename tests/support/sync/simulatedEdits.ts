@@ -12,7 +12,8 @@ const EDIT_PLANNERS = {
   createEvent: ({ id, label }) => [{ type: 'event', id, content: buildEvent({ title: label }) }],
   renameEvent: ({ event, label }) =>
     event && [{ type: 'event', id: event.id, content: { title: label } }],
-  deleteEvent: ({ event }) => event && [{ type: 'event', id: event.id, content: {}, isDeleted: true }],
+  deleteEvent: ({ event }) =>
+    event && [{ type: 'event', id: event.id, content: {}, isDeleted: true }],
   undoDelete({ data, random, label }) {
     const event = random.pick([...data.deleted.event.values()]);
     return event && [{ type: 'event', id: event.id, content: { title: label } }];
@@ -39,9 +40,9 @@ const EDIT_PLANNERS = {
 };
 
 const EDIT_WEIGHTS = {
-  createEvent: 2,
+  createEvent: 3,
   renameEvent: 10,
-  deleteEvent: 2,
+  deleteEvent: 3,
   undoDelete: 1,
   saveReminder: 4,
   moveEvent: 1,

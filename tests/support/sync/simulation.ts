@@ -36,7 +36,8 @@ export async function runSimulation({ seed, server, uid }) {
   async function deliver(functionName, request) {
     const response = await server.handlers[functionName](request);
     publishedRecords.push(...response.records);
-    counts.purgedEdits += response.outcomes?.filter(({ status }) => status === 'purged').length ?? 0;
+    counts.purgedEdits +=
+      response.outcomes?.filter(({ status }) => status === 'purged').length ?? 0;
     return response;
   }
 

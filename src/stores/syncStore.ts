@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CoreStores, Stores } from './Stores';
 import { type AccountSync, createAccountSync } from './sync/accountSync';
+import { syncCheckpoint } from './sync/checkpointValue';
 import { createPendingQueue } from './sync/pendingQueue';
 import { IDLE_STATUS, type SyncStatus } from './sync/syncStatus';
 
@@ -93,7 +94,8 @@ export function createSyncStore(
           account.subscribe(updateRevisionListener),
           device.subscribe(updateRevisionListener),
           settings.subscribe(updateRevisionListener),
-          records.getState().subscribeToCommits(({ put = [], purge = [] }) => {
+          records.getState().subscribeToCommits(({ put = [], purge = [], deviceValues }) => {
+            if (deviceValues?.[syncCheckpoint.key] === null) void accountSync?.pull();
             if (put.length + purge.length > 0) accountSync?.updateCounts();
             if (put.some(({ syncState }) => syncState === 'pending')) void accountSync?.push();
           }),

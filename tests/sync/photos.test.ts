@@ -1,10 +1,6 @@
 import { BackendError } from '../../src/services/backend/Backend';
-import {
-  EVENT_ID,
-  openPhone,
-  openSyncedPhones,
-  syncInOrder,
-} from '../support/sync/syncedPhones';
+import { syncCheckpoint } from '../../src/stores/sync/checkpointValue';
+import { EVENT_ID, openPhone, openSyncedPhones, syncInOrder } from '../support/sync/syncedPhones';
 
 const PHOTO_BYTES = new Uint8Array([1, 2, 3]);
 
@@ -52,6 +48,18 @@ test('a queued upload survives a restart and reaches the other device', async ()
   await syncWithPhotos(second);
 
   expect(await second.stores.photos.getState().read(path)).toEqual(PHOTO_BYTES);
+});
+
+test('a queued upload survives a reset of the checkpoint', async () => {
+  const { first, mediaStore, path } = await openPhonesWithPhoto();
+  mediaStore.controls.setState({ shouldFail: true });
+  await syncWithPhotos(first);
+  mediaStore.controls.setState({ shouldFail: false });
+
+  await syncCheckpoint.update(first.stores.records, () => null);
+  await syncWithPhotos(first);
+
+  expect(await mediaStore.get(path)).toEqual(PHOTO_BYTES);
 });
 
 test('a photo that no record refers to is removed from the MediaStore', async () => {

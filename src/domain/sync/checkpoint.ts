@@ -5,6 +5,8 @@ import { cursorSchema, INITIAL_CURSOR } from './protocol';
 
 /** What one device knows of its exchange with one account. It commits with the records. */
 export const checkpointSchema = z.object({
+  /** The checkpoint is valid for this account only. */
+  uid: z.string(),
   deviceId: z.string(),
   cursor: cursorSchema,
   /** By record key: the edits that were sent without an acknowledgement. */
@@ -26,8 +28,9 @@ export interface SyncUpdate {
   checkpoint: Checkpoint;
 }
 
-export function createCheckpoint(deviceId: string): Checkpoint {
+export function createCheckpoint(uid: string, deviceId: string): Checkpoint {
   return {
+    uid,
     deviceId,
     cursor: INITIAL_CURSOR,
     sentMutationIds: {},

@@ -1,5 +1,5 @@
 import { listAllRecords } from '../../domain/records/recordTables';
-import { getPhotoPaths } from '../../domain/records/recordTypes';
+import { getPhotoPaths, type StoredRecord } from '../../domain/records/recordTypes';
 import type { Checkpoint } from '../../domain/sync/checkpoint';
 import { BackendError } from '../../services/backend/Backend';
 import type { CoreStores } from '../Stores';
@@ -21,9 +21,25 @@ export function createPhotoTransfer(
   const getPhotoStates = () => session.getLocalState().checkpoint.photos;
   let unavailablePaths = new Set<string>();
 
-  function listReferencedPaths(): Set<string> {
+  function listOwnRecords(): StoredRecord[] {
     const records = listAllRecords(session.getLocalState().collection);
-    return new Set(records.filter(({ ownerId }) => ownerId === session.uid).flatMap(getPhotoPaths));
+    return records.filter(({ ownerId }) => ownerId === session.uid);
+  }
+
+  const listReferencedPaths = () => new Set(listOwnRecords().flatMap(getPhotoPaths));
+
+  /** A reset of the checkpoint drops the queue, so a synced record's unknown photo is sent again. */
+  async function queueUntrackedPhotos(localPaths: Set<string>) {
+    const states = getPhotoStates();
+    const entries = listOwnRecords()
+      .filter(({ syncState }) => syncState === 'synced')
+      .flatMap(getPhotoPaths)
+      .filter((path) => localPaths.has(path) && !states[path])
+      .map((path) => [path, 'queued'] as const);
+    if (entries.length === 0) return;
+    await session.updateCheckpoint((checkpoint) => ({
+      photos: { ...Object.fromEntries(entries), ...checkpoint.photos },
+    }));
   }
 
   function setPhotoState(path: string, state: Checkpoint['photos'][string] | null) {
@@ -76,6 +92,7 @@ export function createPhotoTransfer(
     async run() {
       const referencedPaths = listReferencedPaths();
       const localPaths = new Set(referencedPaths.size > 0 ? await photoDirectory.list() : []);
+      await queueUntrackedPhotos(localPaths);
       const states = getPhotoStates();
       const removals = Object.keys(states).filter((path) => !referencedPaths.has(path));
       const downloads = [...referencedPaths].filter(

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { deepEqual } from 'fast-equals';
 
 import type { StoredRecord } from '../../domain/records/recordTypes';
 import { listPendingRecords } from '../../domain/sync/localState';
@@ -13,13 +13,10 @@ import {
 } from '../../domain/sync/protocol';
 import { applyPullResponse, isLastPage } from '../../domain/sync/pull';
 import { applyPushResponse, buildChanges, markSent } from '../../domain/sync/push';
-import { defineDeviceValue } from '../deviceValue';
 import type { CoreStores } from '../Stores';
 import type { PendingQueue } from './pendingQueue';
 import type { SyncSession } from './syncSession';
 import { isRejected, type StatusAccess } from './syncStatus';
-
-const lastSyncedUid = defineDeviceValue('lastSyncedUid', z.string().nullable(), null);
 
 export interface RecordTransfer {
   /** Makes the next run pull: always, or only if the cursor is then behind `revision`. */
@@ -47,12 +44,10 @@ export function createRecordTransfer(
     requestedRevision = Math.max(requestedRevision, revision);
   };
 
-  /** Another account's records or an update of the app can make skipped records relevant. */
+  /** The app may have been updated since a pull skipped records that it could not read. */
   async function restartCursorIfStale() {
-    const previousUid = lastSyncedUid.read(records.getState());
-    if (previousUid !== uid || getCheckpoint().hasUnreadableRecords) {
+    if (getCheckpoint().hasUnreadableRecords) {
       await session.updateCheckpoint(() => ({ cursor: INITIAL_CURSOR }));
-      await lastSyncedUid.update(records, () => uid);
     }
     isPrepared = true;
   }
@@ -94,7 +89,12 @@ export function createRecordTransfer(
     requestedRevision = -1;
     try {
       const page = pullResponseSchema.parse(await services.backend.call('pullChanges', request));
-      await session.commit((state) => applyPullResponse(state, page));
+      await session.commit((state) =>
+        // The checkpoint is reset when the user removes records, which makes this page obsolete.
+        deepEqual(state.checkpoint.cursor, request.cursor)
+          ? applyPullResponse(state, page)
+          : { checkpoint: state.checkpoint },
+      );
       if (isLastPage(page)) return onPulled();
       requestPull();
       const fraction = page.cursor.revision / page.latestRevision;

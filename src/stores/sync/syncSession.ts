@@ -1,13 +1,8 @@
-import {
-  type Checkpoint,
-  checkpointSchema,
-  createCheckpoint,
-  type SyncUpdate,
-} from '../../domain/sync/checkpoint';
+import { type Checkpoint, createCheckpoint, type SyncUpdate } from '../../domain/sync/checkpoint';
 import type { LocalState } from '../../domain/sync/localState';
-import { defineDeviceValue } from '../deviceValue';
 import type { RecordData } from '../recordStore';
 import type { CoreStores } from '../Stores';
+import { syncCheckpoint } from './checkpointValue';
 
 /** The exchange with one account, from sign-in to sign-out. */
 export interface SyncSession {
@@ -23,25 +18,21 @@ export interface SyncSession {
 
 export function createSyncSession(stores: CoreStores, uid: string): SyncSession {
   const { services, records, settings } = stores;
-  // The account store removes the values whose key ends in the uid with that account's records.
-  const checkpointValue = defineDeviceValue(
-    `syncCheckpoint:${uid}`,
-    checkpointSchema,
-    createCheckpoint(services.cryptography.createId()),
-  );
+  const initialCheckpoint = createCheckpoint(uid, services.cryptography.createId());
   let isClosed = false;
 
   const isOpen = (data: RecordData) => !isClosed && data.ownerId === uid;
-  const toLocalState = (data: RecordData) => ({
-    uid,
-    collection: data,
-    checkpoint: checkpointValue.read(data),
-  });
+
+  function toLocalState(data: RecordData): LocalState {
+    const stored = syncCheckpoint.read(data);
+    return { uid, collection: data, checkpoint: stored?.uid === uid ? stored : initialCheckpoint };
+  }
+
   const commit: SyncSession['commit'] = (planUpdate) =>
     records.getState().commit((data) => {
       if (!isOpen(data)) return {};
       const { checkpoint, ...change } = planUpdate(toLocalState(data));
-      return { ...change, deviceValues: { [checkpointValue.key]: checkpoint } };
+      return { ...change, deviceValues: { [syncCheckpoint.key]: checkpoint } };
     });
 
   return {

@@ -27,7 +27,8 @@ export function createPhoneDriver(stores) {
     getStatus: () => sync.getState(),
     setOnline: (isOnline) => services.device.overrides.setState({ isOnline }),
     save: (edit) => records.getState().save([edit]),
-    rename: (title) => records.getState().save([{ type: 'event', id: EVENT_ID, content: { title } }]),
+    rename: (title) =>
+      records.getState().save([{ type: 'event', id: EVENT_ID, content: { title } }]),
     getEvent: () => getTables().event.get(EVENT_ID),
     listChildren: (type) => getEventChildren(getTables(), type, EVENT_ID),
     listConflicts: () => listConflicts(records.getState(), clock.getNowMs()),

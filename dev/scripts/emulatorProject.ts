@@ -7,7 +7,12 @@ import { type BuildContext, context } from 'esbuild';
 
 import { getBuildOptions } from '../../functions/buildOptions';
 import functionsPackage from '../../functions/package.json';
-import { type EmulatorPorts, getEmulatorFunctionsUrl } from '../emulatorAddress';
+import {
+  type EmulatorAddress,
+  type EmulatorPorts,
+  getEmulatorFunctionsUrl,
+} from '../emulatorAddress';
+import { fakeAppInfo } from '../fakeAppInfo';
 
 const ROOT_DIRECTORY = join(__dirname, '../..');
 /** Inside the repository, so that the bundle resolves its `node_modules`. */
@@ -56,6 +61,19 @@ function createFirebaseConfig(host: string, { websocket, firestore, ...otherPort
   };
 }
 
+function formatFunctionsEnv(address: EmulatorAddress): string {
+  const { publisher } = fakeAppInfo;
+  const variables = {
+    SHARE_BASE_URL: `${getEmulatorFunctionsUrl(address)}/share`,
+    PUBLISHER_NAME: publisher.name,
+    PUBLISHER_ADDRESS: publisher.address,
+    PUBLISHER_EMAIL: publisher.email,
+  };
+  return Object.entries(variables)
+    .map(([name, value]) => `${name}=${JSON.stringify(value)}\n`)
+    .join('');
+}
+
 function createBundler(outputDirectory: string): Promise<BuildContext> {
   return context({
     ...getBuildOptions(join(ROOT_DIRECTORY, 'dev/functions/index.ts'), outputDirectory),
@@ -87,10 +105,7 @@ export async function createEmulatorProject(
     join(directory, 'firebase.json'),
     JSON.stringify(createFirebaseConfig(host, ports)),
   );
-  writeFileSync(
-    join(directory, 'functions/.env'),
-    `SHARE_BASE_URL=${getEmulatorFunctionsUrl({ host, ports })}/share\n`,
-  );
+  writeFileSync(join(directory, 'functions/.env'), formatFunctionsEnv({ host, ports }));
   copyFileSync(
     join(ROOT_DIRECTORY, 'firebase/firestore.rules'),
     join(directory, 'firestore.rules'),

@@ -107,6 +107,8 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<Emu
           TMPDIR: temporaryDirectory,
           METADATA_SERVER_DETECTION: 'none',
           FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+          // The emulator starts one Node process for each concurrent request.
+          FUNCTIONS_EMULATOR_PARALLEL: '4',
           // Skips the CLI's version check against the npm registry, which delays the start.
           npm_config_offline: 'true',
         },

@@ -3,18 +3,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
   createForeignOwnerFilter,
+  type OwnerFilter,
   type OwnershipChange,
   planAdoption,
   planRelease,
   planRemoval,
 } from '../domain/records/ownership';
+import { findRecord } from '../domain/records/recordTables';
 import { createTaskQueue } from '../domain/taskQueue';
 import type { AuthUser, SignInRequest } from '../services/auth/AuthService';
 import { BackendError } from '../services/backend/Backend';
 import { defineDeviceValue } from './deviceValue';
 import type { RecordData } from './recordStore';
 import type { CoreStores } from './Stores';
-import { syncCheckpoint } from './sync/checkpointValue';
 
 /** The uid that chose to leave other accounts' events on this device. */
 export const foreignEventsKeptBy = defineDeviceValue(
@@ -46,29 +47,37 @@ export interface AccountState {
 
 export type AccountStore = StoreApi<AccountState>;
 
+/**
+ * Clears the device values named `<name>:<uid>` of each account that loses a record in `change`.
+ * One is the sync checkpoint, so the account's next sync downloads everything again.
+ */
+function resetAccountValues(data: RecordData, { put, purge }: OwnershipChange) {
+  const ownerIds = new Set([...put, ...purge].map((record) => findRecord(data, record)?.ownerId));
+  const keys = Object.keys(data.deviceValues).filter((key) =>
+    [...ownerIds].some((ownerId) => ownerId && key.endsWith(`:${ownerId}`)),
+  );
+  return Object.fromEntries(keys.map((key) => [key, null]));
+}
+
 export function createAccountStore(stores: CoreStores): AccountStore {
-  const { services, records, photos, diagnostics } = stores;
+  const { services, settings, records, photos, diagnostics } = stores;
   const { auth, backend } = services;
   const enqueue = createTaskQueue();
   let unconfirmedDeletionUid: string | null = null;
 
-  /** Resets the sync checkpoint, so that the next sync downloads whatever is now missing. */
-  async function changeOwnership(planChange: (data: RecordData) => OwnershipChange) {
-    await records
-      .getState()
-      .commit((data) => ({ ...planChange(data), deviceValues: { [syncCheckpoint.key]: null } }));
+  function changeOwnership(planChange: (data: RecordData) => OwnershipChange) {
+    return records.getState().commit((data) => {
+      const change = planChange(data);
+      return { ...change, deviceValues: resetAccountValues(data, change) };
+    });
+  }
+
+  async function removeRecords(isOwner: OwnerFilter) {
+    await changeOwnership((data) => planRemoval(data, isOwner));
     await photos
       .getState()
       .removeUnreferenced()
       .catch((error) => diagnostics.getState().logError('account.removePhotos', error));
-  }
-
-  function adoptRecords(uid: string) {
-    return records.getState().commit((data) => {
-      const change = planAdoption(data, uid);
-      if (change.purge.length === 0) return change;
-      return { ...change, deviceValues: { [syncCheckpoint.key]: null } };
-    });
   }
 
   /** Resolves to false if the server needs a new sign-in first. */
@@ -96,6 +105,7 @@ export function createAccountStore(stores: CoreStores): AccountStore {
         await auth.signOut();
         records.getState().setOwnerId(null);
         set({ user: null });
+        await settings.getState().update({ lastSyncAt: null });
       });
     }
 
@@ -116,7 +126,7 @@ export function createAccountStore(stores: CoreStores): AccountStore {
           records.getState().setOwnerId(user?.uid ?? null);
           // If this write fails, the next launch adopts the records.
           if (user) {
-            await adoptRecords(user.uid).catch((error) =>
+            await changeOwnership((data) => planAdoption(data, user.uid)).catch((error) =>
               diagnostics.getState().logError('account.adopt', error),
             );
           }
@@ -127,23 +137,23 @@ export function createAccountStore(stores: CoreStores): AccountStore {
         const uid = get().user?.uid;
         await endSession();
         if (!uid || shouldKeepEvents) return;
-        await changeOwnership((data) => planRemoval(data, (ownerId) => ownerId === uid));
+        await removeRecords((ownerId) => ownerId === uid);
       },
 
       async deleteAccount(confirmation, { shouldKeepEvents }) {
         const uid = requireUid();
         await deleteCloudAccount(uid, confirmation);
         await endSession();
-        await changeOwnership((data) =>
-          shouldKeepEvents ? planRelease(data, uid) : planRemoval(data, (id) => id === uid),
-        );
+        await (shouldKeepEvents
+          ? changeOwnership((data) => planRelease(data, uid))
+          : removeRecords((ownerId) => ownerId === uid));
       },
 
       async resolveForeignEvents({ shouldKeepEvents }) {
         const uid = requireUid();
         await (shouldKeepEvents
           ? foreignEventsKeptBy.update(records, () => uid)
-          : changeOwnership((data) => planRemoval(data, createForeignOwnerFilter(uid))));
+          : removeRecords(createForeignOwnerFilter(uid)));
       },
 
       start() {

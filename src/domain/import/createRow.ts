@@ -8,6 +8,7 @@ import {
   MODES,
 } from '../records/event';
 import { countCharacters } from '../records/fields';
+import { normalizeSearchText } from '../searchText';
 import { isDateInRange, toDate } from '../time/calendar';
 import { type ImportNotice, type ImportRow, RowError } from './importTypes';
 
@@ -46,7 +47,7 @@ export interface RowText {
 }
 
 export function findCategory(text: string): Category | undefined {
-  const name = text.trim().toLowerCase();
+  const name = normalizeSearchText(text).replace(/[^a-z]/g, '');
   return CATEGORIES.find((category) => category === name) ?? CATEGORY_SYNONYMS.get(name);
 }
 

@@ -11,8 +11,10 @@ const WINDOWS_TIME_ZONES = new Map<string, string>(
   ),
 );
 
-/** One IANA zone for each set of offset rules in common use. */
-export const PRINCIPAL_TIME_ZONES = [...WINDOWS_TIME_ZONES.values()];
+/** The zones of the Windows names, without variants such as "Pacific Standard Time (Mexico)". */
+export const PRINCIPAL_TIME_ZONES = [...WINDOWS_TIME_ZONES]
+  .filter(([windowsName]) => !windowsName.endsWith('(mexico)'))
+  .map(([, timeZone]) => timeZone);
 
 // Other abbreviations are ambiguous: ICU reads BST as Bangladesh, and EST as a zone without DST.
 const IANA_NAME = /^([A-Za-z_]+(\/[\w+-]+){1,2}|CET|EET|WET|[ECMP]ST\d[ECMP]DT)$/;

@@ -12,7 +12,6 @@ export type TabParams = {
 };
 
 export type RootParams = {
-  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   EventDetail: { eventId: string };
   EventEditor: { eventId?: string; templateId?: EventTemplateId } | undefined;
@@ -22,6 +21,7 @@ export type RootParams = {
   EventInsights: { eventId: string };
   Conflict: { eventId: string };
   Share: { eventId: string };
+  SharedLinks: undefined;
   SharedEvent: { slug: string };
   WidgetEditor: { configId?: string; eventId?: string } | undefined;
   WidgetHelp: { eventId?: string } | undefined;

@@ -1,0 +1,27 @@
+import { createStylesHook } from '../../hooks/useTheme';
+import { radii, shadows, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ActionTileProps {
+  icon: IconName;
+  label: string;
+  isActive?: boolean;
+  onPress(): void;
+}
+
+export function ActionTile({ icon, label, isActive = false, onPress }: ActionTileProps) {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={onPress} style={[styles.tile, isActive && styles.active]}>
+      <Icon name={icon} tone={isActive ? 'onAccent' : 'accent'} />
+      <AppText variant="caption" tone={isActive ? 'onAccent' : 'text'} isCentered>{label}</AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  tile: { flexGrow: 1, minWidth: 64, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.md, borderRadius: radii.group, backgroundColor: palette.surface, boxShadow: shadows.surface },
+  active: { backgroundColor: palette.accent },
+}));

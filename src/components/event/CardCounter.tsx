@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { UnitSegment } from '../../domain/units';
+import { useLocale } from '../../hooks/useStores';
+import { getAmountTexts, getPhaseText } from '../../i18n/counterText';
+import type { EventLook } from '../../theme/eventLook';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { listTimeParts, TimeDigits } from './TimeDigits';
+
+interface CardCounterProps {
+  segment: UnitSegment;
+  look: EventLook;
+}
+
+/** The bottom row of a card: "12 days to go" and "03h 14m 08s". */
+export function CardCounter({ segment, look }: CardCounterProps) {
+  const locale = useLocale();
+  const phaseText = getPhaseText(locale, segment);
+  const amountTexts = getAmountTexts(locale, segment);
+  const textProps = { color: look.theme.textColor, maxFontSizeMultiplier: 1.5 };
+  const isCompact = phaseText ? segment.phase !== 'today' : amountTexts.length > 1;
+  const numeralStyle = [isCompact ? styles.compactNumerals : styles.numerals, { fontFamily: look.font.numerals }];
+
+  return (
+    <View style={styles.row}>
+      <AppText {...textProps} style={[numeralStyle, styles.amounts]}>
+        {phaseText ??
+          amountTexts.map(({ number, label }, index) => (
+            <AppText key={label} {...textProps} style={numeralStyle}>
+              {number}
+              <AppText {...textProps} variant="label" style={styles.inlineLabel}>
+                {index < amountTexts.length - 1 ? ` ${label}  ` : ` ${label}`}
+              </AppText>
+            </AppText>
+          ))}
+      </AppText>
+      <View style={styles.time}>
+        {listTimeParts(segment).map((part) => (
+          <View key={part} style={styles.timePart}>
+            <TimeDigits {...textProps} segment={segment} part={part} style={styles.digits} />
+            <AppText {...textProps} variant="caption">{locale.t(`counter.short.${part}`)}</AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: spacing.md },
+  amounts: { flexShrink: 1 },
+  numerals: { fontSize: 44, lineHeight: 54, fontVariant: ['tabular-nums'] },
+  compactNumerals: { fontSize: 26, lineHeight: 38 },
+  // A nested text's line height would otherwise replace that of the numerals.
+  inlineLabel: { lineHeight: undefined },
+  // Clock digits keep their order in right-to-left languages.
+  time: { flexDirection: 'row', alignItems: 'baseline', gap: 6, direction: 'ltr' },
+  timePart: { flexDirection: 'row', alignItems: 'baseline', gap: 1 },
+  digits: { fontSize: 17 },
+});

@@ -1,5 +1,7 @@
 import type { Services } from '../src/services/Services';
 import { createFakeAdSlot } from './fakeAdSlot';
+import { fakeAppInfo } from './fakeAppInfo';
+import { createFakeResidualFiles } from './fakeResidualFiles';
 import { createFakeAppLock } from './fakeAppLock';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeCalendar } from './fakeCalendar';
@@ -17,6 +19,8 @@ import { createFakeWidgets } from './fakeWidgets';
 export function createFakeServices(device: FakeDevice) {
   return {
     device,
+    appInfo: fakeAppInfo,
+    residualFiles: createFakeResidualFiles(),
     adSlot: createFakeAdSlot(),
     haptics: createFakeHaptics(),
     push: createFakePush(device),

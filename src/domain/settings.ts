@@ -20,6 +20,8 @@ export const settingsSchema = z.object({
   syncOn: z.boolean().catch(true),
   lastSyncAt: z.iso.datetime().nullable().catch(null),
   allDayReminderTime: z.iso.time({ precision: -1 }).catch('09:00'),
+  /** Plays for reminders without a sound of their own. Null is the system's sound. */
+  reminderSoundId: z.string().nullable().catch(null),
   defaultThemeId: z.string().catch(DEFAULT_THEME_ID),
   sortOrder: z.enum(SORT_ORDERS).catch('date'),
   onboardingCompleted: z.boolean().catch(false),

@@ -1,17 +1,21 @@
-import { useCallback } from 'react';
+import { useCallback, useContext } from 'react';
 
+import { getLimits } from '../domain/limits';
 import type { HapticKind } from '../services/haptics/Haptics';
-import { useBaseStores } from './useStores';
+import { StoresContext, useBaseStores } from './useStores';
 
 /** The only caller of the haptics service, so that the user's setting always applies. */
 export function useHaptics(): (kind: HapticKind) => void {
   const { services, settings, diagnostics } = useBaseStores();
+  // Absent on the recovery screen.
+  const entitlement = useContext(StoresContext)?.entitlement;
   return useCallback(
     (kind) => {
       const { hapticsOn, hapticPattern } = settings.getState();
       if (!hapticsOn) return;
-      services.haptics.play(kind, hapticPattern).catch((error) => diagnostics.getState().logError('haptics.play', error));
+      const { hasCustomSounds } = getLimits(entitlement?.getState().isPremium ?? false);
+      services.haptics.play(kind, hasCustomSounds ? hapticPattern : 'standard').catch((error) => diagnostics.getState().logError('haptics.play', error));
     },
-    [services, settings, diagnostics],
+    [services, settings, diagnostics, entitlement],
   );
 }

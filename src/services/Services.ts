@@ -1,4 +1,6 @@
 import type { AdSlot } from './ads/AdSlot';
+import type { AppInfo } from './appInfo/AppInfo';
+import type { ResidualFiles } from './residualFiles/ResidualFiles';
 import type { AppLockService } from './appLock/AppLockService';
 import type { AuthService } from './auth/AuthService';
 import type { Backend } from './backend/Backend';
@@ -24,6 +26,8 @@ import type { WidgetService } from './widgets/WidgetService';
 
 /** Everything outside the app's own code. The entry point supplies it. */
 export interface Services {
+  appInfo: AppInfo;
+  residualFiles: ResidualFiles;
   device: Device;
   keychain: Keychain;
   keyValueStore: KeyValueStore;

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { phoneAppInfo } from './appInfo/phoneAppInfo';
+import { phoneResidualFiles } from './residualFiles/phoneResidualFiles';
 import { createPhoneAppLock } from './appLock/phoneAppLock';
 import { createPhoneBilling } from './billing/phoneBilling';
 import { createPhoneCalendar } from './calendar/phoneCalendar';
@@ -26,6 +28,8 @@ export function createPhoneServices(): Omit<
   'auth' | 'backend' | 'mediaStore' | 'adSlot'
 > {
   return {
+    appInfo: phoneAppInfo,
+    residualFiles: phoneResidualFiles,
     device: createPhoneDevice(),
     keychain: phoneKeychain,
     keyValueStore: AsyncStorage,

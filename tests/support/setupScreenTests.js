@@ -1,1 +1,3 @@
 require('react-native-reanimated').setUpTests();
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));

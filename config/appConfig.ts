@@ -1,0 +1,49 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from '../package.json';
+import { PALETTES } from '../src/theme/tokens';
+import { privacyBlockedPermissions, privacyPlugins } from './privacy';
+import { getLinkConfig } from './sharing';
+
+const APP_ID = 'com.yonday.app';
+
+export function createAppConfig(): ExpoConfig {
+  const links = getLinkConfig();
+  return {
+    name: 'Yonday',
+    slug: 'yonday',
+    scheme: 'yonday',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true, ...links.ios },
+    android: {
+      package: APP_ID,
+      // A device backup would restore the database without its key.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-foreground.png',
+        backgroundImage: './assets/adaptive-background.png',
+        monochromeImage: './assets/adaptive-monochrome.png',
+      },
+      blockedPermissions: [...privacyBlockedPermissions],
+      ...links.android,
+    },
+    plugins: [
+      ['expo-sqlite', { useSQLCipher: true }],
+      ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash.png',
+          imageWidth: 176,
+          backgroundColor: PALETTES.light.background,
+          dark: { backgroundColor: PALETTES.dark.background },
+        },
+      ],
+      ...privacyPlugins,
+    ],
+  };
+}

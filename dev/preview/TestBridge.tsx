@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useStores } from '../../src/hooks/useStores';
+import type { Stores } from '../../src/stores/Stores';
+import { loadSampleEvents } from '../sampleEvents';
+import type { createBrowserServices } from './browserServices';
+import type { createFakeServices } from '../fakeServices';
+
+export interface TestBridgeApi {
+  stores: Stores;
+  services: Awaited<ReturnType<typeof createBrowserServices>> & ReturnType<typeof createFakeServices>;
+  navigation: ReturnType<typeof useNavigation>;
+  loadSampleEvents(): Promise<void>;
+}
+
+declare global {
+  /** Set by a browser test before the page loads. */
+  var testOptions: { now?: string } | undefined;
+  var yonday: TestBridgeApi;
+}
+
+/** Replaces the dev menu in browser tests, which reach the app through `globalThis.yonday`. */
+export function TestBridge() {
+  const stores = useStores();
+  const navigation = useNavigation();
+  useEffect(() => {
+    const services = stores.services as TestBridgeApi['services'];
+    globalThis.yonday = { stores, services, navigation, loadSampleEvents: () => loadSampleEvents(stores) };
+  }, [stores, navigation]);
+  return null;
+}

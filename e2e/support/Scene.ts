@@ -1,0 +1,12 @@
+import type { Page } from 'playwright-core';
+
+import type { PhoneOptions } from './browser';
+
+/** A walk through some screens, starting from an empty app. */
+export interface Scene {
+  name: string;
+  options?: PhoneOptions;
+  needsEmulators?: boolean;
+  /** `capture` records the current state: as a screenshot, or in an accessibility check. */
+  run(page: Page, capture: (stateName: string) => Promise<void>): Promise<void>;
+}

@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const UI_DIRECTORIES = ['./src/screens', './src/navigation', './src/components', './src/hooks'];
 const SHIPPED_FILES = ['./src', './functions/src', './modules', './plugins', './index.tsx'];
@@ -24,7 +24,18 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/lib', '**/.expo', 'ios', 'android', 'dev/ios', 'dev/android'] },
+  {
+    ignores: [
+      '**/dist',
+      '**/lib',
+      '**/.expo',
+      'ios',
+      'android',
+      'dev/public',
+      'dev/ios',
+      'dev/android',
+    ],
+  },
   expoConfig,
   {
     rules: {

@@ -51,13 +51,14 @@ module.exports = {
       testPathIgnorePatterns: [
         '/node_modules/',
         '/phone[^/]*$',
-        '\\.emulator\\.',
+        '\\.(emulator|prebuild)\\.',
         '<rootDir>/e2e/',
       ],
     }),
     createPhoneProject('ios'),
     createPhoneProject('android'),
     createNodeProject('emulator', ['<rootDir>/**/*.emulator.test.ts']),
+    createNodeProject('prebuild', ['<rootDir>/**/*.prebuild.test.ts']),
     createNodeProject('browser', ['<rootDir>/e2e/**/*.test.ts']),
   ],
 };

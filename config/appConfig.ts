@@ -1,9 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
-import { PALETTES } from '../src/theme/tokens';
 import { privacyBlockedPermissions, privacyPlugins } from './privacy';
 import { getLinkConfig } from './sharing';
+import { PALETTES } from '../src/theme/tokens';
 
 const APP_ID = 'com.yonday.app';
 
@@ -33,7 +33,10 @@ export function createAppConfig(): ExpoConfig {
     },
     plugins: [
       ['expo-sqlite', { useSQLCipher: true }],
-      ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
+      [
+        'expo-image-picker',
+        { photosPermission: false, cameraPermission: false, microphonePermission: false },
+      ],
       [
         'expo-splash-screen',
         {

@@ -1,7 +1,5 @@
-import type { Services } from '../src/services/Services';
 import { createFakeAdSlot } from './fakeAdSlot';
 import { fakeAppInfo } from './fakeAppInfo';
-import { createFakeResidualFiles } from './fakeResidualFiles';
 import { createFakeAppLock } from './fakeAppLock';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeCalendar } from './fakeCalendar';
@@ -12,8 +10,10 @@ import { createFakeHaptics } from './fakeHaptics';
 import { createFakeLiveActivities } from './fakeLiveActivities';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePush } from './fakePush';
+import { createFakeResidualFiles } from './fakeResidualFiles';
 import { createFakeSoundPlayer } from './fakeSoundPlayer';
 import { createFakeWidgets } from './fakeWidgets';
+import type { Services } from '../src/services/Services';
 
 /** The fakes that the browser preview and the tests share. */
 export function createFakeServices(device: FakeDevice) {

@@ -1,10 +1,10 @@
-import { createPhoneFileDirectory } from '../src/services/fileDirectory/phoneFileDirectory';
-import { createPhoneServices } from '../src/services/phoneServices';
 import type { DevServices } from './DevServices';
 import { createEmulatorServices } from './emulatorServices';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { createFakeServices } from './fakeServices';
+import { createPhoneFileDirectory } from '../src/services/fileDirectory/phoneFileDirectory';
+import { createPhoneServices } from '../src/services/phoneServices';
 
 /** A development build keeps the phone's own services, except those that need a store or vendor. */
 export function createPhoneDevServices(): DevServices {

@@ -4,10 +4,10 @@ import { parseArgs } from 'node:util';
 
 import type { Page } from 'playwright-core';
 
-import { startEmulators } from '../dev/scripts/emulators';
 import { launchPhoneBrowser } from './support/browser';
 import { buildPreview } from './support/preview';
 import type { Scene } from './support/Scene';
+import { startEmulators } from '../dev/scripts/emulators';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../screenshots');
 /** Lets layout, images and toasts settle. */
@@ -20,10 +20,15 @@ const { values: options, positionals: sceneFilters } = parseArgs({
 
 async function loadScenes(): Promise<Scene[]> {
   const directory = join(__dirname, 'scenes');
-  const modules = await Promise.all(readdirSync(directory).map((name) => import(join(directory, name))));
+  const modules = await Promise.all(
+    readdirSync(directory).map((name) => import(join(directory, name))),
+  );
   return modules
     .flatMap((module): Scene[] => module.scenes)
-    .filter(({ name }) => sceneFilters.length === 0 || sceneFilters.some((filter) => name.startsWith(filter)));
+    .filter(
+      ({ name }) =>
+        sceneFilters.length === 0 || sceneFilters.some((filter) => name.startsWith(filter)),
+    );
 }
 
 async function captureState(page: Page, stateName: string): Promise<void> {
@@ -37,7 +42,9 @@ async function captureState(page: Page, stateName: string): Promise<void> {
 async function writeScreenshots(): Promise<void> {
   if (!options['skip-build']) buildPreview();
   const scenes = await loadScenes();
-  const emulators = scenes.some((scene) => scene.needsEmulators) ? await startEmulators({ shouldSeedTestLogins: true }) : null;
+  const emulators = scenes.some((scene) => scene.needsEmulators)
+    ? await startEmulators({ shouldSeedTestLogins: true })
+    : null;
   Object.assign(process.env, emulators?.env);
   const browser = await launchPhoneBrowser();
   try {
@@ -45,11 +52,13 @@ async function writeScreenshots(): Promise<void> {
       const viewport = { width: Number(options.width), height: 844 };
       const page = await browser.openPhone({ viewport, ...scene.options });
       page.setDefaultTimeout(15_000);
-      await scene.run(page, (stateName) => captureState(page, stateName)).catch(async (error) => {
-        console.error(`Scene ${scene.name} failed:`, error);
-        await captureState(page, `${scene.name}-failure`);
-        process.exitCode = 1;
-      });
+      await scene
+        .run(page, (stateName) => captureState(page, stateName))
+        .catch(async (error) => {
+          console.error(`Scene ${scene.name} failed:`, error);
+          await captureState(page, `${scene.name}-failure`);
+          process.exitCode = 1;
+        });
       await page.context().close();
     }
   } finally {

@@ -43,7 +43,10 @@ export function App({ services, children }: AppProps) {
   if (!isReady) return null;
   return (
     <AppProviders baseStores={baseStores}>
-      <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => baseStores.diagnostics.getState().logError('render', error)}>
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={(error) => baseStores.diagnostics.getState().logError('render', error)}
+      >
         {failure && <RecoveryScreen launch={launch} failure={failure} />}
         {stores && (
           <StoresContext value={stores}>

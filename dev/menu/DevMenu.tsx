@@ -26,10 +26,19 @@ export function DevMenu() {
   const { runAction } = useAction();
   const [isOpen, setIsOpen] = useState(false);
 
-  const loadAndClose = (loadEvents: () => Promise<void>) => runAction(() => loadEvents().then(() => setIsOpen(false)));
+  const loadAndClose = (loadEvents: () => Promise<void>) =>
+    runAction(() => loadEvents().then(() => setIsOpen(false)));
 
   const loadGeneratedEvents = () =>
-    stores.records.getState().save(generateEvents(1000, stores.clock.getNowMs()).map(({ id, ...content }) => ({ type: 'event', id, content })));
+    stores.records
+      .getState()
+      .save(
+        generateEvents(1000, stores.clock.getNowMs()).map(({ id, ...content }) => ({
+          type: 'event',
+          id,
+          content,
+        })),
+      );
 
   return (
     <>
@@ -41,8 +50,16 @@ export function DevMenu() {
       {isOpen && (
         <Sheet title="Dev menu" onClose={() => setIsOpen(false)}>
           <Section title="Events">
-            <Row icon="albums-outline" label="Load sample events" onPress={() => loadAndClose(() => loadSampleEvents(stores))} />
-            <Row icon="layers-outline" label="Load 1,000 events" onPress={() => loadAndClose(loadGeneratedEvents)} />
+            <Row
+              icon="albums-outline"
+              label="Load sample events"
+              onPress={() => loadAndClose(() => loadSampleEvents(stores))}
+            />
+            <Row
+              icon="layers-outline"
+              label="Load 1,000 events"
+              onPress={() => loadAndClose(loadGeneratedEvents)}
+            />
           </Section>
           <DeviceControls />
           <AccountControls />
@@ -61,5 +78,13 @@ export function DevMenu() {
 
 const styles = StyleSheet.create({
   button: { position: 'absolute', top: '58%', start: 0, minWidth: 20 },
-  tab: { width: 18, height: 40, alignItems: 'center', justifyContent: 'center', borderTopEndRadius: 9, borderBottomEndRadius: 9, backgroundColor: PALETTES.light.backdrop },
+  tab: {
+    width: 18,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopEndRadius: 9,
+    borderBottomEndRadius: 9,
+    backgroundColor: PALETTES.light.backdrop,
+  },
 });

@@ -29,22 +29,61 @@ export function DeviceControls() {
   return (
     <>
       <Section title="Device">
-        <DateTimeRow label="Clock" date={date} time={time} onDateChange={(newDate) => device.setNow(toIsoInstant(newDate, time, timeZone))} onTimeChange={(newTime) => device.setNow(toIsoInstant(date, newTime, timeZone))} />
-        <Row icon="globe-outline" label="Time zone" value={timeZone} onPress={() => setIsZoneSheetOpen(true)} />
-        <Row icon="refresh" label="Use the real clock and zone" trailing={null} onPress={() => setOverrides({ clockOffsetMs: 0, timeZone: undefined })} />
-        <SwitchRow icon="time-outline" label="24-hour clock" isOn={uses24HourClock} onChange={(isOn) => setOverrides({ uses24HourClock: isOn })} />
-        <SwitchRow icon="wifi" label="Online" isOn={isOnline} onChange={(isOn) => setOverrides({ isOnline: isOn })} />
+        <DateTimeRow
+          label="Clock"
+          date={date}
+          time={time}
+          onDateChange={(newDate) => device.setNow(toIsoInstant(newDate, time, timeZone))}
+          onTimeChange={(newTime) => device.setNow(toIsoInstant(date, newTime, timeZone))}
+        />
+        <Row
+          icon="globe-outline"
+          label="Time zone"
+          value={timeZone}
+          onPress={() => setIsZoneSheetOpen(true)}
+        />
+        <Row
+          icon="refresh"
+          label="Use the real clock and zone"
+          trailing={null}
+          onPress={() => setOverrides({ clockOffsetMs: 0, timeZone: undefined })}
+        />
+        <SwitchRow
+          icon="time-outline"
+          label="24-hour clock"
+          isOn={uses24HourClock}
+          onChange={(isOn) => setOverrides({ uses24HourClock: isOn })}
+        />
+        <SwitchRow
+          icon="wifi"
+          label="Online"
+          isOn={isOnline}
+          onChange={(isOn) => setOverrides({ isOnline: isOn })}
+        />
       </Section>
       {/* A phone uses its real permissions. */}
       {Platform.OS === 'web' && (
         <Section title="Permissions">
           {(Object.keys(permissions) as PermissionName[]).map((name) => (
-            <PickerRow key={name} icon="key-outline" label={name} values={PERMISSION_STATUSES} selectedValue={permissions[name]} getLabel={(status) => status} onChange={(status) => device.setPermission(name, status)} />
+            <PickerRow
+              key={name}
+              icon="key-outline"
+              label={name}
+              values={PERMISSION_STATUSES}
+              selectedValue={permissions[name]}
+              getLabel={(status) => status}
+              onChange={(status) => device.setPermission(name, status)}
+            />
           ))}
         </Section>
       )}
       {isZoneSheetOpen && (
-        <TimeZoneSheet selectedTimeZone={timeZone} instantMs={nowMs} onSelect={(zone) => setOverrides({ timeZone: zone })} onClose={() => setIsZoneSheetOpen(false)} />
+        <TimeZoneSheet
+          selectedTimeZone={timeZone}
+          instantMs={nowMs}
+          onSelect={(zone) => setOverrides({ timeZone: zone })}
+          onClose={() => setIsZoneSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -15,7 +15,11 @@ export function PreviewFrame({ services, children }: PreviewFrameProps) {
   const { locale } = getLaunchStore(services).getState().baseStores;
   const { isRightToLeft, language } = useStore(locale);
   const webProps = { dir: isRightToLeft ? 'rtl' : 'ltr', lang: language };
-  return <View {...webProps} style={styles.frame}>{children}</View>;
+  return (
+    <View {...webProps} style={styles.frame}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

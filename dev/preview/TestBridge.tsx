@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useStores } from '../../src/hooks/useStores';
+import type { RootParams } from '../../src/navigation/routes';
 import type { Stores } from '../../src/stores/Stores';
 import { loadSampleEvents } from '../sampleEvents';
 import type { createBrowserServices } from './browserServices';
@@ -9,8 +10,9 @@ import type { createFakeServices } from '../fakeServices';
 
 export interface TestBridgeApi {
   stores: Stores;
-  services: Awaited<ReturnType<typeof createBrowserServices>> & ReturnType<typeof createFakeServices>;
-  navigation: ReturnType<typeof useNavigation>;
+  services: Awaited<ReturnType<typeof createBrowserServices>> &
+    ReturnType<typeof createFakeServices>;
+  navigation: Pick<NavigationProp<RootParams>, 'dispatch' | 'goBack'>;
   loadSampleEvents(): Promise<void>;
 }
 
@@ -26,7 +28,12 @@ export function TestBridge() {
   const navigation = useNavigation();
   useEffect(() => {
     const services = stores.services as TestBridgeApi['services'];
-    globalThis.yonday = { stores, services, navigation, loadSampleEvents: () => loadSampleEvents(stores) };
+    globalThis.yonday = {
+      stores,
+      services,
+      navigation,
+      loadSampleEvents: () => loadSampleEvents(stores),
+    };
   }, [stores, navigation]);
   return null;
 }

@@ -18,7 +18,10 @@ async function downscalePhoto(uri: string): Promise<PickedPhoto> {
   const { canvas } = drawScaled(image, image.width * scale, image.height * scale);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.6 });
   const [r = 0, g = 0, b = 0] = drawScaled(image, 1, 1).getImageData(0, 0, 1, 1).data;
-  return { bytes: new Uint8Array(await jpeg.arrayBuffer()), averageColor: colord({ r, g, b }).toHex() };
+  return {
+    bytes: new Uint8Array(await jpeg.arrayBuffer()),
+    averageColor: colord({ r, g, b }).toHex(),
+  };
 }
 
 export const browserPhotoPicker: PhotoPicker = {

@@ -5,10 +5,13 @@ import { phoneCryptography } from '../../src/services/cryptography/phoneCryptogr
 import { createPhoneDevice } from '../../src/services/device/phoneDevice';
 import type { FileSharing } from '../../src/services/fileSharing/FileSharing';
 import { createCloudMediaStore } from '../../src/services/mediaStore/cloudMediaStore';
+import { browserFilePicker } from '../browserFilePicker';
 import type { DevServices } from '../DevServices';
 import { createEmulatorServices } from '../emulatorServices';
 import { createFakeDevice } from '../fakeDevice';
+import { createFakeFilePicker } from '../fakeFilePicker';
 import { createFakeServices } from '../fakeServices';
+import { loadSkia } from '../loadSkia';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserDatabaseFile, browserKeychain, createBrowserDirectory } from './browserStorage';
 
@@ -20,6 +23,7 @@ const downloadingFileSharing: FileSharing = {
 };
 
 export async function createBrowserServices(): Promise<DevServices> {
+  await loadSkia();
   const device = createFakeDevice(createPhoneDevice());
   if (globalThis.testOptions?.now) device.setNow(globalThis.testOptions.now);
   const emulatorServices = createEmulatorServices(device);
@@ -34,6 +38,7 @@ export async function createBrowserServices(): Promise<DevServices> {
     databaseFile: browserDatabaseFile,
     photoDirectory: createBrowserDirectory('photos'),
     photoPicker: browserPhotoPicker,
+    filePicker: createFakeFilePicker(browserFilePicker),
     fileSharing: downloadingFileSharing,
   };
 }

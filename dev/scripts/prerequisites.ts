@@ -3,7 +3,9 @@ import which from 'which';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const path = process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  const path =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return path;
 }

@@ -1,8 +1,8 @@
 import { type BrowserContextOptions, chromium, type Page } from 'playwright-core';
 
+import { servePreview } from './preview';
 import { findChromium } from '../../dev/scripts/prerequisites';
 import type { Settings } from '../../src/domain/settings';
-import { servePreview } from './preview';
 
 /** 09:41 in Berlin, with the sample trip 12 days and 3 hours away. */
 export const PREVIEW_NOW = '2027-01-10T08:40:52.000Z';
@@ -23,9 +23,17 @@ export async function waitForApp(page: Page): Promise<void> {
 /** Serves the bundle in dev/dist. Each `openPhone` is a separate device with its own storage. */
 export async function launchPhoneBrowser() {
   const preview = await servePreview();
-  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic'],
+  });
 
-  async function openPhone({ now = PREVIEW_NOW, settings, path = '/', ...contextOptions }: PhoneOptions = {}): Promise<Page> {
+  async function openPhone({
+    now = PREVIEW_NOW,
+    settings,
+    path = '/',
+    ...contextOptions
+  }: PhoneOptions = {}): Promise<Page> {
     const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
       locale: 'en-GB',

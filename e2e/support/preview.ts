@@ -18,8 +18,14 @@ export function buildPreview(): void {
 
 export async function servePreview(): Promise<{ url: string; close(): void }> {
   const server = createServer((request, response) =>
-    serveHandler(request, response, { public: resolve(DEV_DIRECTORY, 'dist'), rewrites: [{ source: '**', destination: '/index.html' }] }),
+    serveHandler(request, response, {
+      public: resolve(DEV_DIRECTORY, 'dist'),
+      rewrites: [{ source: '**', destination: '/index.html' }],
+    }),
   );
   await new Promise<void>((onListening) => server.listen(0, '127.0.0.1', onListening));
-  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, close: () => server.close() };
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close(),
+  };
 }

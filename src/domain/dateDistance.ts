@@ -1,4 +1,11 @@
-import { addLocalDays, addLocalMonths, MAX_YEAR, MIN_YEAR, parseDate, toDate } from './time/calendar';
+import {
+  addLocalDays,
+  addLocalMonths,
+  MAX_YEAR,
+  MIN_YEAR,
+  parseDate,
+  toDate,
+} from './time/calendar';
 
 export const DISTANCE_UNITS = ['days', 'weeks', 'months', 'years'] as const;
 export const DISTANCE_DIRECTIONS = ['future', 'past'] as const;

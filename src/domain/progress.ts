@@ -36,7 +36,10 @@ export function getProgressInterval(
 }
 
 /** Returns 0 to 100, rounded down so that 100 means that the end has been reached. */
-export function getProgressPercent({ startMs, endMs }: ProgressInterval, nowMs: number): number {
+export function getProgressPercent(
+  { startMs, endMs }: Pick<ProgressInterval, 'startMs' | 'endMs'>,
+  nowMs: number,
+): number {
   if (nowMs >= endMs) return 100;
   if (nowMs <= startMs) return 0;
   return Math.floor((100 * (nowMs - startMs)) / (endMs - startMs));

@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
 
+import { useTick, useTimedValue } from './useTick';
 import { getTodayMarkEndMs } from '../domain/counter';
 import { getEndOfDayMs, getNextOccurrence, getOccurrenceEndMs } from '../domain/occurrences';
 import { getProgressInterval, getProgressPercent, type ProgressInterval } from '../domain/progress';
 import type { EventContent, EventSchedule } from '../domain/records/event';
 import type { UnitChoice } from '../domain/records/eventDisplay';
 import { getUnitSegment, type UnitSegment } from '../domain/units';
-import { useTick, useTimedValue } from './useTick';
 
 /** Infinity if no instant is later than `nowMs`. */
 function getFirstAfter(nowMs: number, instants: number[]): number {
@@ -16,7 +16,10 @@ function getFirstAfter(nowMs: number, instants: number[]): number {
 /** Re-renders once for each segment. Hours, minutes and seconds tick in `TimeDigits`. */
 export function useUnitSegment(schedule: EventSchedule, unitChoice: UnitChoice): UnitSegment {
   return useTimedValue(
-    useCallback((nowMs, timeZone) => getUnitSegment(schedule, unitChoice, nowMs, timeZone), [schedule, unitChoice]),
+    useCallback(
+      (nowMs, timeZone) => getUnitSegment(schedule, unitChoice, nowMs, timeZone),
+      [schedule, unitChoice],
+    ),
   );
 }
 

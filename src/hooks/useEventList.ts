@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
-import { type EventListQuery, listEvents } from '../domain/eventList';
 import { useRecords } from './useRecords';
 import { useTimedValue } from './useTick';
+import { type EventListQuery, listEvents } from '../domain/eventList';
 
 /** The ids of the matching events, in order. They are sorted again when an occurrence ends. */
 export function useEventList({ filter, searchText, sortOrder }: EventListQuery): string[] {
@@ -11,7 +11,13 @@ export function useEventList({ filter, searchText, sortOrder }: EventListQuery):
   const reset = useRecords(({ active }) => active.reset);
   return useTimedValue(
     useCallback(
-      (nowMs: number, timeZone: string) => listEvents({ event, eventOrder, reset }, { filter, searchText, sortOrder }, nowMs, timeZone),
+      (nowMs: number, timeZone: string) =>
+        listEvents(
+          { event, eventOrder, reset },
+          { filter, searchText, sortOrder },
+          nowMs,
+          timeZone,
+        ),
       [event, eventOrder, reset, filter, searchText, sortOrder],
     ),
   ).eventIds;

@@ -1,8 +1,8 @@
 import { useCallback, useContext } from 'react';
 
+import { StoresContext, useBaseStores } from './useStores';
 import { getLimits } from '../domain/limits';
 import type { HapticKind } from '../services/haptics/Haptics';
-import { StoresContext, useBaseStores } from './useStores';
 
 /** The only caller of the haptics service, so that the user's setting always applies. */
 export function useHaptics(): (kind: HapticKind) => void {
@@ -14,7 +14,9 @@ export function useHaptics(): (kind: HapticKind) => void {
       const { hapticsOn, hapticPattern } = settings.getState();
       if (!hapticsOn) return;
       const { hasCustomSounds } = getLimits(entitlement?.getState().isPremium ?? false);
-      services.haptics.play(kind, hasCustomSounds ? hapticPattern : 'standard').catch((error) => diagnostics.getState().logError('haptics.play', error));
+      services.haptics
+        .play(kind, hasCustomSounds ? hapticPattern : 'standard')
+        .catch((error) => diagnostics.getState().logError('haptics.play', error));
     },
     [services, settings, diagnostics, entitlement],
   );

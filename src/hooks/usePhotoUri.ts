@@ -12,10 +12,13 @@ export function usePhotoUri(path: string): string | null {
 
   useEffect(() => {
     let isCurrent = true;
-    void photos.getState().read(path).then((bytes) => {
-      if (!isCurrent || !bytes) return;
-      setLoaded({ path, uri: `data:image/jpeg;base64,${fromByteArray(bytes)}` });
-    });
+    void photos
+      .getState()
+      .read(path)
+      .then((bytes) => {
+        if (!isCurrent || !bytes) return;
+        setLoaded({ path, uri: `data:image/jpeg;base64,${fromByteArray(bytes)}` });
+      });
     return () => {
       isCurrent = false;
     };

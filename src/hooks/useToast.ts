@@ -27,7 +27,8 @@ export function useToast() {
   return useMemo(
     () => ({
       // Deferred, so that a sheet which closes in the same update does not take the toast with it.
-      showSuccess: (message: string, action?: ToastAction) => void setTimeout(() => showToast('success', message, action)),
+      showSuccess: (message: string, action?: ToastAction) =>
+        void setTimeout(() => showToast('success', message, action)),
       showError(message: string) {
         playHaptic('error');
         setTimeout(() => showToast('error', message));

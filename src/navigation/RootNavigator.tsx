@@ -1,17 +1,22 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 
-import { AccountPrompts } from '../components/account/AccountPrompts';
-import { BadgeCelebration } from '../components/achievements/BadgeCelebration';
-import { NotificationRouter } from '../components/reminders/NotificationRouter';
-import { useBaseStores, useLocale, useSettings } from '../hooks/useStores';
-import { useIsDark, usePalette } from '../hooks/useTheme';
 import { linking } from './linking';
 import type { RootParams } from './routes';
 import { renderScreenLayout } from './screenLayout';
 import { SCREEN_LOADERS, SLIDE_UP_SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
+import { AccountPrompts } from '../components/account/AccountPrompts';
+import { BadgeCelebration } from '../components/achievements/BadgeCelebration';
+import { NotificationRouter } from '../components/reminders/NotificationRouter';
+import { useBaseStores, useLocale, useSettings } from '../hooks/useStores';
+import { useIsDark, usePalette } from '../hooks/useTheme';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -32,7 +37,10 @@ export function RootNavigator({ children }: { children?: ReactNode }) {
   const navigationRef = useNavigationContainerRef<RootParams>();
   const baseTheme = useIsDark() ? DarkTheme : DefaultTheme;
   const { background } = usePalette();
-  const theme = useMemo(() => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }), [baseTheme, background]);
+  const theme = useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }),
+    [baseTheme, background],
+  );
 
   function logScreen() {
     const route = navigationRef.getCurrentRoute();
@@ -40,13 +48,26 @@ export function RootNavigator({ children }: { children?: ReactNode }) {
   }
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} direction={isRightToLeft ? 'rtl' : 'ltr'} onStateChange={logScreen}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      direction={isRightToLeft ? 'rtl' : 'ltr'}
+      onStateChange={logScreen}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={FirstScreen} />
         {/* Erasing all data restarts onboarding, and the new key closes every open screen. */}
         <Stack.Group navigationKey={String(isOnboarded)}>
           {SCREEN_NAMES.map((name) => (
-            <Stack.Screen key={name} name={name} getComponent={SCREEN_LOADERS[name]} options={SLIDE_UP_SCREENS.includes(name) ? { animation: 'slide_from_bottom' } : undefined} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={SCREEN_LOADERS[name]}
+              options={
+                SLIDE_UP_SCREENS.includes(name) ? { animation: 'slide_from_bottom' } : undefined
+              }
+            />
           ))}
         </Stack.Group>
       </Stack.Navigator>

@@ -32,4 +32,10 @@ export const SCREEN_LOADERS: Record<Exclude<keyof RootParams, 'Tabs'>, () => Com
 };
 
 // These are cards, not native modals, which iOS would draw above the app lock and the toasts.
-export const SLIDE_UP_SCREENS: (keyof RootParams)[] = ['EventEditor', 'WidgetEditor', 'Share', 'SignIn', 'Paywall'];
+export const SLIDE_UP_SCREENS: (keyof RootParams)[] = [
+  'EventEditor',
+  'WidgetEditor',
+  'Share',
+  'SignIn',
+  'Paywall',
+];

@@ -9,7 +9,12 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useLocale();
   return (
     <Screen headerStart={null}>
-      <EmptyState landscapeId="dusk" icon="thunderstorm-outline" title={t('crash.title')} message={t('crash.message')}>
+      <EmptyState
+        landscapeId="dusk"
+        icon="thunderstorm-outline"
+        title={t('crash.title')}
+        message={t('crash.message')}
+      >
         <Button label={t('common.retry')} onPress={() => resetErrorBoundary()} />
       </EmptyState>
     </Screen>

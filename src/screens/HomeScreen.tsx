@@ -36,18 +36,33 @@ export function HomeScreen() {
       title={t('tabs.Home')}
       isScrollable={false}
       headerStart={
-        hasEvents && <IconButton icon={isSearching ? 'close' : 'search-outline'} label={t(isSearching ? 'home.closeSearch' : 'home.search')} onPress={() => setSearchText(isSearching ? null : '')} />
+        hasEvents && (
+          <IconButton
+            icon={isSearching ? 'close' : 'search-outline'}
+            label={t(isSearching ? 'home.closeSearch' : 'home.search')}
+            onPress={() => setSearchText(isSearching ? null : '')}
+          />
+        )
       }
       headerEnd={
         <>
           {hasEvents && <SortButton />}
-          <IconButton icon="settings-outline" label={t('home.settings')} onPress={() => navigation.navigate('Settings')} />
+          <IconButton
+            icon="settings-outline"
+            label={t('home.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </>
       }
     >
       {isSearching && (
         <View style={[columnStyles.column, styles.search]}>
-          <SearchField label={t('home.search')} autoFocus value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            label={t('home.search')}
+            autoFocus
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         </View>
       )}
       {hasEvents && <FilterChips filter={filter} onChange={setFilter} />}

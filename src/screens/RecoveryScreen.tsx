@@ -31,9 +31,22 @@ export function RecoveryScreen({ launch, failure }: RecoveryScreenProps) {
   return (
     <>
       <Screen headerStart={null}>
-        <EmptyState landscapeId="night" icon="key-outline" title={t('recovery.title')} message={t(`recovery.reasons.${failure}`)}>
-          <Button label={t('common.retry')} isLoading={isRunning} onPress={() => recoverStorage('open')} />
-          <Button label={t('recovery.startAgain')} variant="text" onPress={() => setIsConfirming(true)} />
+        <EmptyState
+          landscapeId="night"
+          icon="key-outline"
+          title={t('recovery.title')}
+          message={t(`recovery.reasons.${failure}`)}
+        >
+          <Button
+            label={t('common.retry')}
+            isLoading={isRunning}
+            onPress={() => recoverStorage('open')}
+          />
+          <Button
+            label={t('recovery.startAgain')}
+            variant="text"
+            onPress={() => setIsConfirming(true)}
+          />
         </EmptyState>
       </Screen>
       <ToastHost position="bottom" />
@@ -42,7 +55,9 @@ export function RecoveryScreen({ launch, failure }: RecoveryScreenProps) {
           icon="refresh-outline"
           title={t('recovery.startAgainTitle')}
           message={t('recovery.startAgainMessage')}
-          actions={[{ label: t('recovery.startAgainConfirm'), onPress: () => recoverStorage('startAgain') }]}
+          actions={[
+            { label: t('recovery.startAgainConfirm'), onPress: () => recoverStorage('startAgain') },
+          ]}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -1,6 +1,5 @@
 import type { AdSlot } from './ads/AdSlot';
 import type { AppInfo } from './appInfo/AppInfo';
-import type { ResidualFiles } from './residualFiles/ResidualFiles';
 import type { AppLockService } from './appLock/AppLockService';
 import type { AuthService } from './auth/AuthService';
 import type { Backend } from './backend/Backend';
@@ -14,13 +13,14 @@ import type { FileDirectory } from './fileDirectory/FileDirectory';
 import type { FilePicker } from './filePicker/FilePicker';
 import type { FileSharing } from './fileSharing/FileSharing';
 import type { Haptics } from './haptics/Haptics';
-import type { KeyValueStore } from './keyValueStore/KeyValueStore';
 import type { Keychain } from './keychain/Keychain';
+import type { KeyValueStore } from './keyValueStore/KeyValueStore';
 import type { LiveActivityService } from './liveActivities/LiveActivityService';
 import type { MediaStore } from './mediaStore/MediaStore';
 import type { Notifications } from './notifications/Notifications';
 import type { PhotoPicker } from './photoPicker/PhotoPicker';
 import type { PushService } from './push/PushService';
+import type { ResidualFiles } from './residualFiles/ResidualFiles';
 import type { SoundPlayer } from './soundPlayer/SoundPlayer';
 import type { WidgetService } from './widgets/WidgetService';
 

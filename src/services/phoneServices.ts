@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { phoneAppInfo } from './appInfo/phoneAppInfo';
-import { phoneResidualFiles } from './residualFiles/phoneResidualFiles';
 import { createPhoneAppLock } from './appLock/phoneAppLock';
 import { createPhoneBilling } from './billing/phoneBilling';
 import { createPhoneCalendar } from './calendar/phoneCalendar';
@@ -18,6 +17,7 @@ import { createPhoneLiveActivities } from './liveActivities/phoneLiveActivities'
 import { createPhoneNotifications } from './notifications/phoneNotifications';
 import { phonePhotoPicker } from './photoPicker/phonePhotoPicker';
 import { createPhonePush } from './push/phonePush';
+import { phoneResidualFiles } from './residualFiles/phoneResidualFiles';
 import type { Services } from './Services';
 import { createPhoneSoundPlayer } from './soundPlayer/phoneSoundPlayer';
 import { createPhoneWidgets } from './widgets/phoneWidgets';

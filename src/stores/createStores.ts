@@ -48,7 +48,7 @@ export function createStores(base: BaseStores, { database, contents, hexKey }: S
   const notifications = createNotificationStore({ ...core, entitlement });
   const achievements = createAchievementStore({ ...core, sync });
   const appLock = createAppLockStore(core);
-  const reports = createReportStore(core);
+  const reports = createReportStore({ ...core, account });
   const shares = createShareStore({ ...core, account, entitlement, achievements });
   const widgets = createWidgetStore({ ...core, entitlement });
   const liveActivities = createLiveActivityStore({ ...core, entitlement });

@@ -91,4 +91,23 @@ export const shadows = {
 export const CONFETTI_COLORS = ['#FFE0B5', '#F09A78', '#A3B899', '#6CC4CE', '#EE9FA6', '#F0AD62'];
 
 /** The suggestions of the Editor's colour sheet. */
-export const COLOR_SWATCHES = ['#B3362B', '#C8601D', '#F2C14E', '#4B7B45', '#17807A', '#1F6FB2', '#3D3F9E', '#7340A3', '#B03373', '#5C4433', '#3E4A56', '#151515', '#FAD4CF', '#FBE3C0', '#DCEBC8', '#CBE9EC', '#DAD7F7', '#F7F4EC'] as const;
+export const COLOR_SWATCHES = [
+  '#B3362B',
+  '#C8601D',
+  '#F2C14E',
+  '#4B7B45',
+  '#17807A',
+  '#1F6FB2',
+  '#3D3F9E',
+  '#7340A3',
+  '#B03373',
+  '#5C4433',
+  '#3E4A56',
+  '#151515',
+  '#FAD4CF',
+  '#FBE3C0',
+  '#DCEBC8',
+  '#CBE9EC',
+  '#DAD7F7',
+  '#F7F4EC',
+] as const;

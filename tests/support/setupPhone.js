@@ -1,4 +1,5 @@
 require('react-native-gesture-handler/jestSetup');
+require('@shopify/react-native-skia/jestSetup');
 
 // Hermes has none of these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale']) {

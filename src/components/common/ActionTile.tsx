@@ -1,8 +1,8 @@
-import { createStylesHook } from '../../hooks/useTheme';
-import { radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { createStylesHook } from '../../hooks/useTheme';
+import { radii, shadows, spacing } from '../../theme/tokens';
 
 interface ActionTileProps {
   icon: IconName;
@@ -16,12 +16,24 @@ export function ActionTile({ icon, label, isActive = false, onPress }: ActionTil
   return (
     <Touchable label={label} onPress={onPress} style={[styles.tile, isActive && styles.active]}>
       <Icon name={icon} tone={isActive ? 'onAccent' : 'accent'} />
-      <AppText variant="caption" tone={isActive ? 'onAccent' : 'text'} isCentered>{label}</AppText>
+      <AppText variant="caption" tone={isActive ? 'onAccent' : 'text'} isCentered>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  tile: { flexGrow: 1, minWidth: 64, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.md, borderRadius: radii.group, backgroundColor: palette.surface, boxShadow: shadows.surface },
+  tile: {
+    flexGrow: 1,
+    minWidth: 64,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+    borderRadius: radii.group,
+    backgroundColor: palette.surface,
+    boxShadow: shadows.surface,
+  },
   active: { backgroundColor: palette.accent },
 }));

@@ -12,13 +12,26 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function AppText({ variant = 'body', tone = 'text', color, isCentered, style, ...textProps }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  color,
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps) {
   const palette = usePalette();
   return (
     <Text
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[styles.text, TEXT_VARIANTS[variant], { color: color ?? palette[tone] }, isCentered && styles.centered, style]}
+      style={[
+        styles.text,
+        TEXT_VARIANTS[variant],
+        { color: color ?? palette[tone] },
+        isCentered && styles.centered,
+        style,
+      ]}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { createStylesHook } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { createStylesHook } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme/tokens';
 
 interface BannerProps {
   icon: IconName;
@@ -21,10 +21,14 @@ export function Banner({ icon, message, isWarning = false, action }: BannerProps
     <View style={[styles.banner, isWarning && styles.warning]}>
       <Icon name={icon} size={20} tone={tone} />
       <View style={styles.content}>
-        <AppText variant="label" style={styles.message}>{message}</AppText>
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
         {action && (
           <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-            <AppText variant="labelStrong" tone={tone}>{action.label}</AppText>
+            <AppText variant="labelStrong" tone={tone}>
+              {action.label}
+            </AppText>
           </Touchable>
         )}
       </View>
@@ -33,9 +37,22 @@ export function Banner({ icon, message, isWarning = false, action }: BannerProps
 }
 
 const useStyles = createStylesHook((palette) => ({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14, borderRadius: radii.button, backgroundColor: palette.accentSoft },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    borderRadius: radii.button,
+    backgroundColor: palette.accentSoft,
+  },
   warning: { backgroundColor: palette.dangerSoft },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.md },
   action: { flexShrink: 1 },
 }));

@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { usePalette } from '../../hooks/useTheme';
-import { type Palette, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { usePalette } from '../../hooks/useTheme';
+import { type Palette, radii, sizes, spacing } from '../../theme/tokens';
 
 const VARIANTS = {
   primary: { fill: 'accent', tone: 'onAccent' },
@@ -25,7 +25,14 @@ interface ButtonProps {
   onPress(): void;
 }
 
-export function Button({ label, variant = 'primary', icon, isLoading = false, isDisabled = false, onPress }: ButtonProps) {
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  onPress,
+}: ButtonProps) {
   const palette = usePalette();
   const { fill, tone } = VARIANTS[variant];
   return (
@@ -39,12 +46,21 @@ export function Button({ label, variant = 'primary', icon, isLoading = false, is
     >
       {isLoading && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {icon && !isLoading && <Icon name={icon} size={20} tone={tone} />}
-      <AppText variant="bodyStrong" tone={tone} isCentered style={styles.label}>{label}</AppText>
+      <AppText variant="bodyStrong" tone={tone} isCentered style={styles.label}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radii.button },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
   label: { flexShrink: 1 },
 });

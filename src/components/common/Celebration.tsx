@@ -1,6 +1,13 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, type SharedValue, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { CONFETTI_COLORS } from '../../theme/tokens';
 
@@ -37,7 +44,9 @@ export function Celebration() {
   if (isMotionReduced) return null;
   return (
     <View aria-hidden testID="celebration" style={[StyleSheet.absoluteFill, styles.center]}>
-      {Array.from({ length: PIECE_COUNT }, (_, index) => <ConfettiPiece key={index} index={index} progress={progress} />)}
+      {Array.from({ length: PIECE_COUNT }, (_, index) => (
+        <ConfettiPiece key={index} index={index} progress={progress} />
+      ))}
     </View>
   );
 }

@@ -12,7 +12,11 @@ interface ChipGroupProps {
 
 export function ChipGroup({ radioLabel, isCentered, children }: ChipGroupProps) {
   return (
-    <View role={radioLabel ? 'radiogroup' : undefined} aria-label={radioLabel} style={[styles.group, isCentered && styles.centered]}>
+    <View
+      role={radioLabel ? 'radiogroup' : undefined}
+      aria-label={radioLabel}
+      style={[styles.group, isCentered && styles.centered]}
+    >
       {children}
     </View>
   );

@@ -1,13 +1,13 @@
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { useLocale } from '../../hooks/useStores';
-import { createStylesHook } from '../../hooks/useTheme';
-import { durations, radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Overlay } from './Overlay';
+import { useLocale } from '../../hooks/useStores';
+import { createStylesHook } from '../../hooks/useTheme';
+import { durations, radii, shadows, spacing } from '../../theme/tokens';
 
 interface DialogProps {
   icon?: IconName;
@@ -34,9 +34,15 @@ export function Dialog({ icon, title, message, actions, cancelLabel, onCancel }:
               <Icon name={icon} size={26} tone={isDestructive ? 'danger' : 'accent'} />
             </View>
           )}
-          <AppText role="heading" variant="headline" isCentered>{title}</AppText>
-          <AppText variant="label" tone="textSecondary" isCentered style={styles.message}>{message}</AppText>
-          {actions.map((action) => <Button key={action.label} {...action} />)}
+          <AppText role="heading" variant="headline" isCentered>
+            {title}
+          </AppText>
+          <AppText variant="label" tone="textSecondary" isCentered style={styles.message}>
+            {message}
+          </AppText>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
           <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onCancel} />
         </ScrollView>
       </Animated.View>
@@ -45,9 +51,22 @@ export function Dialog({ icon, title, message, actions, cancelLabel, onCancel }:
 }
 
 const useStyles = createStylesHook((palette) => ({
-  dialog: { width: '86%', maxWidth: 380, maxHeight: '84%', borderRadius: radii.sheet, backgroundColor: palette.surface, boxShadow: shadows.floating },
+  dialog: {
+    width: '86%',
+    maxWidth: 380,
+    maxHeight: '84%',
+    borderRadius: radii.sheet,
+    backgroundColor: palette.surface,
+    boxShadow: shadows.floating,
+  },
   content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.md },
-  iconCircle: { alignSelf: 'center', marginBottom: spacing.xs, padding: 14, borderRadius: radii.round, backgroundColor: palette.accentSoft },
+  iconCircle: {
+    alignSelf: 'center',
+    marginBottom: spacing.xs,
+    padding: 14,
+    borderRadius: radii.round,
+    backgroundColor: palette.accentSoft,
+  },
   destructiveCircle: { backgroundColor: palette.dangerSoft },
   message: { marginBottom: spacing.md },
 }));

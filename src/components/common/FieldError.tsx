@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { spacing } from '../../theme/tokens';
 
 export function FieldError({ message }: { message: string | undefined }) {
   useEffect(() => {
@@ -14,7 +14,9 @@ export function FieldError({ message }: { message: string | undefined }) {
   return (
     <View style={styles.error}>
       <Icon name="alert-circle" size={16} tone="danger" />
-      <AppText role="alert" variant="label" tone="danger" style={styles.message}>{message}</AppText>
+      <AppText role="alert" variant="label" tone="danger" style={styles.message}>
+        {message}
+      </AppText>
     </View>
   );
 }

@@ -22,7 +22,13 @@ export function Icon({ name, size = 22, tone = 'text', color }: IconProps) {
   const palette = usePalette();
   const { isRightToLeft } = useLocale();
   return (
-    <Ionicons aria-hidden name={name} size={size} color={color ?? palette[tone]} style={isRightToLeft && DIRECTIONAL_NAME.test(name) && styles.mirrored} />
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? palette[tone]}
+      style={isRightToLeft && DIRECTIONAL_NAME.test(name) && styles.mirrored}
+    />
   );
 }
 

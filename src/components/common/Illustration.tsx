@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
 import { LANDSCAPE_THEMES, type LandscapeId } from '../../theme/landscapeThemes';
 import { WHITE } from '../../theme/tokens';
 import { ThemeArtwork } from '../event/ThemeArtwork';
-import { Icon, type IconName } from './Icon';
 
 interface IllustrationProps {
   landscapeId: LandscapeId;
@@ -15,7 +15,10 @@ interface IllustrationProps {
 /** A round landscape, for empty states, explanations and badges. */
 export function Illustration({ landscapeId, size, icon }: IllustrationProps) {
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}>
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}
+    >
       <ThemeArtwork theme={LANDSCAPE_THEMES[landscapeId]} layout={icon ? 'backdrop' : 'tile'} />
       {icon && (
         <View style={{ marginBottom: size * 0.1 }}>

@@ -11,7 +11,14 @@ interface OptionRowProps extends Pick<RowProps, 'icon' | 'label' | 'description'
 }
 
 export function OptionRow({ isSelected, ...rowProps }: OptionRowProps) {
-  return <Row {...rowProps} role="radio" aria-checked={isSelected} trailing={isSelected ? <Icon name="checkmark" tone="accent" /> : null} />;
+  return (
+    <Row
+      {...rowProps}
+      role="radio"
+      aria-checked={isSelected}
+      trailing={isSelected ? <Icon name="checkmark" tone="accent" /> : null}
+    />
+  );
 }
 
 interface OptionSheetProps<Value extends string> {
@@ -24,7 +31,14 @@ interface OptionSheetProps<Value extends string> {
   onClose(): void;
 }
 
-export function OptionSheet<Value extends string>({ title, values, selectedValue, getOption, onSelect, onClose }: OptionSheetProps<Value>) {
+export function OptionSheet<Value extends string>({
+  title,
+  values,
+  selectedValue,
+  getOption,
+  onSelect,
+  onClose,
+}: OptionSheetProps<Value>) {
   return (
     <Sheet title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>

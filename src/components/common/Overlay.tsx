@@ -2,9 +2,9 @@ import { createContext, type ReactNode, useContext } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { ToastHost } from './ToastHost';
 import { useLocale } from '../../hooks/useStores';
 import { usePalette } from '../../hooks/useTheme';
-import { ToastHost } from './ToastHost';
 
 /** A modal is drawn above every view, so the app lock hides modals through this context. */
 export const OverlaysHiddenContext = createContext(false);
@@ -22,9 +22,28 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps) {
   const { isRightToLeft } = useLocale();
   const isHidden = useContext(OverlaysHiddenContext);
   return (
-    <Modal visible={!isHidden} transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <View onAccessibilityEscape={onClose} style={[styles.fill, { backgroundColor: palette.backdrop, direction: isRightToLeft ? 'rtl' : 'ltr' }]}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <Modal
+      visible={!isHidden}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.fill,
+          { backgroundColor: palette.backdrop, direction: isRightToLeft ? 'rtl' : 'ltr' },
+        ]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <KeyboardAvoidingView behavior="padding" style={[styles.content, styles[placement]]}>
           {children}
         </KeyboardAvoidingView>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLocale } from '../../hooks/useStores';
-import { createStylesHook } from '../../hooks/useTheme';
-import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useLocale } from '../../hooks/useStores';
+import { createStylesHook } from '../../hooks/useTheme';
+import { radii, sizes, spacing } from '../../theme/tokens';
 
 export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   icon?: IconName;
@@ -20,7 +20,17 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> 
   onPress?(): void;
 }
 
-export function Row({ icon, label, description, value, isDestructive = false, isDisabled, trailing, onPress, ...accessibilityProps }: RowProps) {
+export function Row({
+  icon,
+  label,
+  description,
+  value,
+  isDestructive = false,
+  isDisabled,
+  trailing,
+  onPress,
+  ...accessibilityProps
+}: RowProps) {
   const styles = useStyles();
   const { t } = useLocale();
   const content = (
@@ -32,12 +42,26 @@ export function Row({ icon, label, description, value, isDestructive = false, is
       )}
       <View style={styles.texts}>
         <View style={styles.labelLine}>
-          <AppText tone={isDestructive ? 'danger' : 'text'} style={styles.shrinkable}>{label}</AppText>
-          {value ? <AppText variant="label" tone="textSecondary" style={styles.shrinkable}>{value}</AppText> : null}
+          <AppText tone={isDestructive ? 'danger' : 'text'} style={styles.shrinkable}>
+            {label}
+          </AppText>
+          {value ? (
+            <AppText variant="label" tone="textSecondary" style={styles.shrinkable}>
+              {value}
+            </AppText>
+          ) : null}
         </View>
-        {description ? <AppText variant="caption" tone="textSecondary">{description}</AppText> : null}
+        {description ? (
+          <AppText variant="caption" tone="textSecondary">
+            {description}
+          </AppText>
+        ) : null}
       </View>
-      {trailing === undefined && onPress ? <Icon name="chevron-forward" size={17} tone="textSecondary" /> : trailing}
+      {trailing === undefined && onPress ? (
+        <Icon name="chevron-forward" size={17} tone="textSecondary" />
+      ) : (
+        trailing
+      )}
     </>
   );
 
@@ -57,10 +81,32 @@ export function Row({ icon, label, description, value, isDestructive = false, is
 }
 
 const useStyles = createStylesHook((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.row, paddingHorizontal: 14, paddingVertical: spacing.xs, borderTopWidth: 1, borderTopColor: palette.border },
-  iconTile: { width: sizes.iconTile, height: sizes.iconTile, alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile, backgroundColor: palette.surfaceMuted },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+  iconTile: {
+    width: sizes.iconTile,
+    height: sizes.iconTile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: palette.surfaceMuted,
+  },
   destructiveTile: { backgroundColor: palette.dangerSoft },
   texts: { flex: 1, paddingVertical: 6 },
-  labelLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.md },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   shrinkable: { flexShrink: 1 },
 }));

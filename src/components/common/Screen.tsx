@@ -1,13 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, type Ref, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePalette } from '../../hooks/useTheme';
-import { sizes, spacing } from '../../theme/tokens';
 import { BackButton } from './HeaderButtons';
 import { ScreenHeader } from './ScreenHeader';
+import { usePalette } from '../../hooks/useTheme';
+import { sizes, spacing } from '../../theme/tokens';
 
 interface ScreenProps {
   title?: string;
@@ -26,7 +29,15 @@ interface ScreenProps {
 const KEYBOARD_MARGIN = 56;
 
 /** The header, safe areas, keyboard avoidance and content column of an ordinary screen. */
-export function Screen({ title, headerStart = <BackButton />, headerEnd, isScrollable = true, footer, scrollRef, children }: ScreenProps) {
+export function Screen({
+  title,
+  headerStart = <BackButton />,
+  headerEnd,
+  isScrollable = true,
+  footer,
+  scrollRef,
+  children,
+}: ScreenProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -40,20 +51,35 @@ export function Screen({ title, headerStart = <BackButton />, headerEnd, isScrol
           ref={scrollRef}
           bottomOffset={KEYBOARD_MARGIN}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[columnStyles.column, styles.content, { paddingBottom: spacing.xxl + (footer ? 0 : bottomInset) }]}
+          contentContainerStyle={[
+            columnStyles.column,
+            styles.content,
+            { paddingBottom: spacing.xxl + (footer ? 0 : bottomInset) },
+          ]}
         >
           {children}
         </KeyboardAwareScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={[columnStyles.column, styles.footer, { paddingBottom: spacing.md + bottomInset }]}>{footer}</View>}
+      {footer && (
+        <View
+          style={[columnStyles.column, styles.footer, { paddingBottom: spacing.md + bottomInset }]}
+        >
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
 
 export const columnStyles = StyleSheet.create({
-  column: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center', paddingHorizontal: spacing.screen },
+  column: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.screen,
+  },
 });
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { sizes, spacing } from '../../theme/tokens';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -16,7 +16,15 @@ export function ScreenHeader({ title, color, start, end }: ScreenHeaderProps) {
     <View style={styles.header}>
       <View style={styles.side}>{start}</View>
       {title ? (
-        <AppText role="heading" variant="headline" color={color} isCentered numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="headline"
+          color={color}
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </AppText>
       ) : null}
@@ -26,7 +34,12 @@ export function ScreenHeader({ title, color, start, end }: ScreenHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.header, paddingHorizontal: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.sm,
+  },
   side: { flexDirection: 'row', flexGrow: 1, minWidth: 2 * sizes.touchTarget },
   endSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },

@@ -1,7 +1,7 @@
-import { useLocale } from '../../hooks/useStores';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
+import { useLocale } from '../../hooks/useStores';
 
 interface SearchFieldProps {
   label: string;
@@ -22,7 +22,16 @@ export function SearchField(props: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       leading={<Icon name="search-outline" size={19} tone="textSecondary" />}
-      trailing={props.value !== '' && <IconButton icon="close-circle" label={t('common.clear')} tone="textSecondary" onPress={() => props.onChangeText('')} />}
+      trailing={
+        props.value !== '' && (
+          <IconButton
+            icon="close-circle"
+            label={t('common.clear')}
+            tone="textSecondary"
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
     />
   );
 }

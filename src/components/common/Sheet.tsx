@@ -3,13 +3,13 @@ import { ScrollView, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLocale } from '../../hooks/useStores';
-import { createStylesHook } from '../../hooks/useTheme';
-import { durations, radii, sizes, spacing } from '../../theme/tokens';
 import { HeaderTextButton } from './HeaderButtons';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ScreenHeader } from './ScreenHeader';
+import { useLocale } from '../../hooks/useStores';
+import { createStylesHook } from '../../hooks/useTheme';
+import { durations, radii, sizes, spacing } from '../../theme/tokens';
 
 interface SheetProps {
   title: string;
@@ -30,7 +30,11 @@ export function Sheet({ title, layout = 'content', onClose, onDone, children }: 
     <Overlay label={title} placement="bottom" onClose={onClose}>
       <Animated.View
         entering={SlideInDown.duration(durations.normal)}
-        style={[styles.sheet, layout === 'list' && styles.fill, { marginTop: insets.top + spacing.md, paddingBottom: insets.bottom }]}
+        style={[
+          styles.sheet,
+          layout === 'list' && styles.fill,
+          { marginTop: insets.top + spacing.md, paddingBottom: insets.bottom },
+        ]}
       >
         <ScreenHeader
           title={title}
@@ -40,7 +44,9 @@ export function Sheet({ title, layout = 'content', onClose, onDone, children }: 
         {layout === 'list' ? (
           <View style={[styles.fill, styles.content]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
         )}
       </Animated.View>
     </Overlay>
@@ -48,7 +54,22 @@ export function Sheet({ title, layout = 'content', onClose, onDone, children }: 
 }
 
 const useStyles = createStylesHook((palette) => ({
-  sheet: { width: '100%', maxWidth: sizes.contentWidth, flexShrink: 1, paddingTop: spacing.sm, borderTopStartRadius: radii.sheet, borderTopEndRadius: radii.sheet, borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.background },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    flexShrink: 1,
+    paddingTop: spacing.sm,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.background,
+  },
   fill: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
 }));

@@ -17,7 +17,9 @@ export function StatTile({ figure, unit, label }: StatTileProps) {
     <Surface accessible style={styles.tile}>
       <AppText variant="figure" maxFontSizeMultiplier={1.4}>
         {figure}
-        {unit && <AppText variant="label" tone="textSecondary" style={styles.unit}>{` ${unit}`}</AppText>}
+        {unit && (
+          <AppText variant="label" tone="textSecondary" style={styles.unit}>{` ${unit}`}</AppText>
+        )}
       </AppText>
       <AppText variant="label">{label}</AppText>
     </Surface>

@@ -10,5 +10,11 @@ export function Surface({ style, ...viewProps }: ViewProps) {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  surface: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.group, backgroundColor: palette.surface, boxShadow: shadows.surface },
+  surface: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.group,
+    backgroundColor: palette.surface,
+    boxShadow: shadows.surface,
+  },
 }));

@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { Row, type RowProps } from './Row';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
 import { durations, radii, shadows, WHITE } from '../../theme/tokens';
-import { Row, type RowProps } from './Row';
 
-interface SwitchRowProps extends Pick<RowProps, 'icon' | 'label' | 'description' | 'value' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<
+  RowProps,
+  'icon' | 'label' | 'description' | 'value' | 'isDisabled'
+> {
   isOn: boolean;
   onChange(isOn: boolean): void;
 }
@@ -36,7 +39,18 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  track: { width: 30 + THUMB_TRAVEL, padding: 2, borderRadius: radii.round, backgroundColor: palette.switchTrack },
+  track: {
+    width: 30 + THUMB_TRAVEL,
+    padding: 2,
+    borderRadius: radii.round,
+    backgroundColor: palette.switchTrack,
+  },
   trackOn: { backgroundColor: palette.accent },
-  thumb: { width: 26, height: 26, borderRadius: radii.round, backgroundColor: WHITE, boxShadow: shadows.card },
+  thumb: {
+    width: 26,
+    height: 26,
+    borderRadius: radii.round,
+    backgroundColor: WHITE,
+    boxShadow: shadows.card,
+  },
 }));

@@ -1,14 +1,14 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { SectionTitle } from './Section';
 import { countCharacters } from '../../domain/records/fields';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook, usePalette } from '../../hooks/useTheme';
 import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import { TEXT_VARIANTS } from '../../theme/typography';
-import { AppText } from './AppText';
-import { FieldError } from './FieldError';
-import { SectionTitle } from './Section';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   ref?: Ref<TextInput>;
@@ -23,7 +23,17 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   trailing?: ReactNode;
 }
 
-export function TextField({ label, isLabelHidden = false, error, maxCharacterCount, leading, trailing, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  maxCharacterCount,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const styles = useStyles();
   const palette = usePalette();
   const { t } = useLocale();
@@ -33,7 +43,14 @@ export function TextField({ label, isLabelHidden = false, error, maxCharacterCou
   return (
     <View style={styles.field}>
       {!isLabelHidden && <SectionTitle>{label}</SectionTitle>}
-      <View style={[styles.box, inputProps.multiline && styles.multilineBox, isFocused && styles.focused, error ? styles.invalid : null]}>
+      <View
+        style={[
+          styles.box,
+          inputProps.multiline && styles.multilineBox,
+          isFocused && styles.focused,
+          error ? styles.invalid : null,
+        ]}
+      >
         {leading}
         <TextInput
           aria-label={label}
@@ -53,7 +70,11 @@ export function TextField({ label, isLabelHidden = false, error, maxCharacterCou
           style={[styles.input, inputProps.multiline ? styles.multiline : styles.singleLine]}
         />
         {maxCharacterCount !== undefined && (
-          <AppText variant="caption" tone={characterCount > maxCharacterCount ? 'danger' : 'textSecondary'} style={inputProps.multiline && styles.multilineCount}>
+          <AppText
+            variant="caption"
+            tone={characterCount > maxCharacterCount ? 'danger' : 'textSecondary'}
+            style={inputProps.multiline && styles.multilineCount}
+          >
             {t('common.characterCount', { length: characterCount, max: maxCharacterCount })}
           </AppText>
         )}
@@ -66,7 +87,17 @@ export function TextField({ label, isLabelHidden = false, error, maxCharacterCou
 
 const useStyles = createStylesHook((palette) => ({
   field: { gap: spacing.sm },
-  box: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 13, borderRadius: radii.group, borderWidth: 1.5, borderColor: palette.surface, backgroundColor: palette.surface, boxShadow: shadows.surface },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 13,
+    borderRadius: radii.group,
+    borderWidth: 1.5,
+    borderColor: palette.surface,
+    backgroundColor: palette.surface,
+    boxShadow: shadows.surface,
+  },
   multilineBox: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.danger },
@@ -79,6 +110,11 @@ const useStyles = createStylesHook((palette) => ({
     outlineWidth: 0,
   },
   singleLine: { flex: 1, minWidth: 0, minHeight: sizes.row - 3 },
-  multiline: { minHeight: 104, maxHeight: 220, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 104,
+    maxHeight: 220,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
   multilineCount: { alignSelf: 'flex-end', paddingBottom: spacing.sm },
 }));

@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { createStylesHook } from '../../hooks/useTheme';
-import type { ToastProps } from '../../hooks/useToast';
-import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { createStylesHook } from '../../hooks/useTheme';
+import type { ToastProps } from '../../hooks/useToast';
+import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 
 function ToastCard({ type, text1, isVisible, hide, props }: ToastConfigParams<ToastProps>) {
   const styles = useStyles();
@@ -16,7 +16,9 @@ function ToastCard({ type, text1, isVisible, hide, props }: ToastConfigParams<To
   return (
     <View style={styles.toast}>
       <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} tone="background" />
-      <AppText variant="label" tone="background" style={styles.message}>{text1}</AppText>
+      <AppText variant="label" tone="background" style={styles.message}>
+        {text1}
+      </AppText>
       {action && (
         <Touchable
           label={action.label}
@@ -25,7 +27,9 @@ function ToastCard({ type, text1, isVisible, hide, props }: ToastConfigParams<To
             action.onPress();
           }}
         >
-          <AppText variant="labelStrong" tone="accentMuted">{action.label}</AppText>
+          <AppText variant="labelStrong" tone="accentMuted">
+            {action.label}
+          </AppText>
         </Touchable>
       )}
     </View>
@@ -40,10 +44,27 @@ const TOAST_CONFIG: ToastConfig = {
 /** The most recently mounted host shows the toast, so a modal has one of its own. */
 export function ToastHost({ position }: { position: 'top' | 'bottom' }) {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position={position} topOffset={insets.top + spacing.sm} bottomOffset={insets.bottom + sizes.header + spacing.xxl} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position={position}
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={insets.bottom + sizes.header + spacing.xxl}
+    />
+  );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  toast: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, width: '90%', maxWidth: sizes.contentWidth, paddingHorizontal: spacing.lg, borderRadius: radii.button, backgroundColor: palette.text, boxShadow: shadows.floating },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '90%',
+    maxWidth: sizes.contentWidth,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: palette.text,
+    boxShadow: shadows.floating,
+  },
   message: { flex: 1, paddingVertical: spacing.lg },
 }));

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { useHaptics } from '../../hooks/useHaptics';
 import type { HapticKind } from '../../services/haptics/Haptics';
@@ -15,7 +21,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** The base of every control: a role, a label, a 44-point target, a pressed state and a haptic. */
-export function Touchable({ label, role = 'button', haptic = 'selection', style, onPress, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  label,
+  role = 'button',
+  haptic = 'selection',
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps) {
   const playHaptic = useHaptics();
   return (
     <Pressable
@@ -26,7 +39,12 @@ export function Touchable({ label, role = 'button', haptic = 'selection', style,
         playHaptic(haptic);
         onPress();
       }}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
     />
   );
 }

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { listTimeParts, TimeDigits } from './TimeDigits';
 import type { UnitSegment } from '../../domain/units';
 import { useLocale } from '../../hooks/useStores';
 import { getAmountTexts, getPhaseText } from '../../i18n/counterText';
 import type { EventLook } from '../../theme/eventLook';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { listTimeParts, TimeDigits } from './TimeDigits';
 
 interface CardCounterProps {
   segment: UnitSegment;
@@ -20,7 +20,10 @@ export function CardCounter({ segment, look }: CardCounterProps) {
   const amountTexts = getAmountTexts(locale, segment);
   const textProps = { color: look.theme.textColor, maxFontSizeMultiplier: 1.5 };
   const isCompact = phaseText ? segment.phase !== 'today' : amountTexts.length > 1;
-  const numeralStyle = [isCompact ? styles.compactNumerals : styles.numerals, { fontFamily: look.font.numerals }];
+  const numeralStyle = [
+    isCompact ? styles.compactNumerals : styles.numerals,
+    { fontFamily: look.font.numerals },
+  ];
 
   return (
     <View style={styles.row}>
@@ -39,7 +42,9 @@ export function CardCounter({ segment, look }: CardCounterProps) {
         {listTimeParts(segment).map((part) => (
           <View key={part} style={styles.timePart}>
             <TimeDigits {...textProps} segment={segment} part={part} style={styles.digits} />
-            <AppText {...textProps} variant="caption">{locale.t(`counter.short.${part}`)}</AppText>
+            <AppText {...textProps} variant="caption">
+              {locale.t(`counter.short.${part}`)}
+            </AppText>
           </View>
         ))}
       </View>
@@ -48,7 +53,13 @@ export function CardCounter({ segment, look }: CardCounterProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   amounts: { flexShrink: 1 },
   numerals: { fontSize: 44, lineHeight: 54, fontVariant: ['tabular-nums'] },
   compactNumerals: { fontSize: 26, lineHeight: 38 },

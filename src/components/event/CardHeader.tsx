@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CATEGORY_ICONS } from './categoryIcons';
 import type { Occurrence } from '../../domain/occurrences';
 import { type EventContent, toKnownCategory } from '../../domain/records/event';
 import { toDate } from '../../domain/time/calendar';
@@ -13,7 +14,6 @@ import type { EventLook } from '../../theme/eventLook';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { CATEGORY_ICONS } from './categoryIcons';
 
 interface CardHeaderProps {
   event: EventContent;
@@ -31,20 +31,33 @@ export function CardHeader({ event, occurrence, look, children }: CardHeaderProp
 
   const isThisYear = toDate(occurrence.localMs).slice(0, 4) === useToday().slice(0, 4);
   const dateStyle = isThisYear ? 'weekdayDayMonth' : 'medium';
-  const date = formatOccurrence(locale, occurrence, { allDay: event.allDay, dateStyle, deviceTimeZone });
+  const date = formatOccurrence(locale, occurrence, {
+    allDay: event.allDay,
+    dateStyle,
+    deviceTimeZone,
+  });
   const yearNumber = formatYearNumber(locale, event, occurrence);
 
   return (
     <View style={styles.header}>
       <View style={[styles.emojiTile, { backgroundColor: withOpacity(color, 0.16) }]}>
         {event.emoji ? (
-          <AppText color={color} maxFontSizeMultiplier={1} numberOfLines={1} style={styles.emoji}>{event.emoji}</AppText>
+          <AppText color={color} maxFontSizeMultiplier={1} numberOfLines={1} style={styles.emoji}>
+            {event.emoji}
+          </AppText>
         ) : (
           <Icon name={CATEGORY_ICONS[toKnownCategory(event.category)]} size={20} color={color} />
         )}
       </View>
       <View style={styles.texts}>
-        <AppText variant="headline" color={color} numberOfLines={2} style={{ fontFamily: look.font.title }}>{event.title}</AppText>
+        <AppText
+          variant="headline"
+          color={color}
+          numberOfLines={2}
+          style={{ fontFamily: look.font.title }}
+        >
+          {event.title}
+        </AppText>
         <AppText variant="caption" color={color}>
           {yearNumber ? locale.t('event.dateWithDetail', { date, detail: yearNumber }) : date}
         </AppText>
@@ -52,7 +65,9 @@ export function CardHeader({ event, occurrence, look, children }: CardHeaderProp
       <View style={styles.marks}>
         {hasTodayMark && (
           <View style={[styles.todayMark, { backgroundColor: color }]}>
-            <AppText variant="captionStrong" color={look.theme.colors[0]}>{locale.t('counter.today')}</AppText>
+            <AppText variant="captionStrong" color={look.theme.colors[0]}>
+              {locale.t('counter.today')}
+            </AppText>
           </View>
         )}
         {event.repeat !== 'none' && <Icon name="repeat" size={17} color={color} />}
@@ -64,7 +79,14 @@ export function CardHeader({ event, occurrence, look, children }: CardHeaderProp
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
-  emojiTile: { width: 40, height: 40, marginTop: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile + 2 },
+  emojiTile: {
+    width: 40,
+    height: 40,
+    marginTop: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile + 2,
+  },
   emoji: { fontSize: 21, lineHeight: 28 },
   texts: { flex: 1, alignItems: 'flex-start' },
   marks: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 24 },

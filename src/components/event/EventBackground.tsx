@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import { ThemeArtwork, type ThemeArtworkProps } from './ThemeArtwork';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import type { EventLook } from '../../theme/eventLook';
 import { durations } from '../../theme/tokens';
-import { ThemeArtwork, type ThemeArtworkProps } from './ThemeArtwork';
 
 interface EventBackgroundProps extends Omit<ThemeArtworkProps, 'theme'> {
   look: EventLook;
@@ -16,7 +16,13 @@ function PhotoLayer({ path, scrimColor }: NonNullable<EventLook['photo']>) {
   return (
     <View aria-hidden testID="background-photo" style={StyleSheet.absoluteFill}>
       {/* A disk cache would store the photo unencrypted. */}
-      <Image source={{ uri }} alt="" cachePolicy="none" transition={durations.fast} style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri }}
+        alt=""
+        cachePolicy="none"
+        transition={durations.fast}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={[StyleSheet.absoluteFill, { backgroundColor: scrimColor }]} />
     </View>
   );

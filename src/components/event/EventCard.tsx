@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CardCounter } from './CardCounter';
+import { CardHeader } from './CardHeader';
+import { EventBackground } from './EventBackground';
+import { type CounterInteraction, SpokenCounter } from './SpokenCounter';
 import type { EventContent, EventSchedule } from '../../domain/records/event';
 import { DEFAULT_EVENT_DISPLAY, type UnitChoice } from '../../domain/records/eventDisplay';
 import { useProgress, useUnitSegment } from '../../hooks/useCounter';
@@ -11,10 +15,6 @@ import type { EventLook } from '../../theme/eventLook';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { Celebration } from '../common/Celebration';
 import { ProgressBar } from '../progress/ProgressBar';
-import { CardCounter } from './CardCounter';
-import { CardHeader } from './CardHeader';
-import { EventBackground } from './EventBackground';
-import { type CounterInteraction, SpokenCounter } from './SpokenCounter';
 
 interface EventCardProps {
   /** Must keep its identity between renders, or the counter is recomputed. */
@@ -40,7 +40,14 @@ function CardProgress({ event, color }: { event: EventContent; color: string }) 
   );
 }
 
-export function EventCard({ event, schedule = event, unitChoice = DEFAULT_EVENT_DISPLAY, look: previewLook, renderMarks, interaction }: EventCardProps) {
+export function EventCard({
+  event,
+  schedule = event,
+  unitChoice = DEFAULT_EVENT_DISPLAY,
+  look: previewLook,
+  renderMarks,
+  interaction,
+}: EventCardProps) {
   const eventLook = useEventLook(event);
   const look = previewLook ?? eventLook;
   const segment = useUnitSegment(schedule, unitChoice);
@@ -48,7 +55,12 @@ export function EventCard({ event, schedule = event, unitChoice = DEFAULT_EVENT_
   const progressHeight = event.startAt === null ? 0 : PROGRESS_ROW_HEIGHT;
 
   return (
-    <SpokenCounter title={event.title} segment={segment} interaction={interaction} style={styles.shadow}>
+    <SpokenCounter
+      title={event.title}
+      segment={segment}
+      interaction={interaction}
+      style={styles.shadow}
+    >
       <View style={[styles.card, { minHeight: 142 + progressHeight }]}>
         <EventBackground look={look} layout="card" bottomInset={progressHeight} />
         <CardHeader event={event} occurrence={segment.occurrence} look={look}>
@@ -66,6 +78,14 @@ export function EventCard({ event, schedule = event, unitChoice = DEFAULT_EVENT_
 
 const styles = StyleSheet.create({
   shadow: { borderRadius: radii.card, boxShadow: shadows.card },
-  card: { justifyContent: 'space-between', gap: spacing.xl, paddingHorizontal: spacing.lg, paddingTop: 14, paddingBottom: spacing.sm, borderRadius: radii.card, overflow: 'hidden' },
+  card: {
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 14,
+    paddingBottom: spacing.sm,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
   progress: { height: PROGRESS_ROW_HEIGHT },
 });

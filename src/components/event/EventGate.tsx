@@ -18,7 +18,12 @@ export function EventGate({ eventId, children }: EventGateProps) {
   if (event) return children(event);
   return (
     <Screen>
-      <EmptyState landscapeId="night" icon="calendar-clear-outline" title={t('detail.missingTitle')} message={t('detail.missingMessage')} />
+      <EmptyState
+        landscapeId="night"
+        icon="calendar-clear-outline"
+        title={t('detail.missingTitle')}
+        message={t('detail.missingMessage')}
+      />
     </Screen>
   );
 }

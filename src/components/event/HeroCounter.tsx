@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { type CounterInteraction, SpokenCounter } from './SpokenCounter';
+import { listTimeParts, TimeDigits } from './TimeDigits';
 import type { UnitSegment } from '../../domain/units';
 import { useLocale } from '../../hooks/useStores';
 import { getAmountTexts, getPhaseText } from '../../i18n/counterText';
@@ -7,8 +9,6 @@ import type { EventLook } from '../../theme/eventLook';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { type CounterInteraction, SpokenCounter } from './SpokenCounter';
-import { listTimeParts, TimeDigits } from './TimeDigits';
 
 interface HeroCounterProps {
   title: string;
@@ -49,8 +49,12 @@ export function HeroCounter({ title, segment, look, interaction }: HeroCounterPr
             <View key={label} style={styles.column}>
               <AppText {...numeralProps}>{number}</AppText>
               <View style={styles.label}>
-                <AppText color={color} isCentered style={styles.shrinkable}>{label}</AppText>
-                {interaction && index === amountTexts.length - 1 && <Icon name="swap-horizontal" size={16} color={color} />}
+                <AppText color={color} isCentered style={styles.shrinkable}>
+                  {label}
+                </AppText>
+                {interaction && index === amountTexts.length - 1 && (
+                  <Icon name="swap-horizontal" size={16} color={color} />
+                )}
               </View>
             </View>
           ))
@@ -59,8 +63,16 @@ export function HeroCounter({ title, segment, look, interaction }: HeroCounterPr
       <View style={styles.time}>
         {listTimeParts(segment).map((part) => (
           <View key={part} style={[styles.column, styles.timeColumn]}>
-            <TimeDigits segment={segment} part={part} color={color} maxFontSizeMultiplier={1.4} style={[styles.digits, { fontFamily: look.font.numerals }]} />
-            <AppText variant="caption" color={color} maxFontSizeMultiplier={1.4} isCentered>{locale.t(`counter.long.${part}`)}</AppText>
+            <TimeDigits
+              segment={segment}
+              part={part}
+              color={color}
+              maxFontSizeMultiplier={1.4}
+              style={[styles.digits, { fontFamily: look.font.numerals }]}
+            />
+            <AppText variant="caption" color={color} maxFontSizeMultiplier={1.4} isCentered>
+              {locale.t(`counter.long.${part}`)}
+            </AppText>
           </View>
         ))}
       </View>
@@ -70,7 +82,15 @@ export function HeroCounter({ title, segment, look, interaction }: HeroCounterPr
 
 const styles = StyleSheet.create({
   counter: { alignItems: 'center', gap: spacing.xxl },
-  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', justifyContent: 'center', columnGap: spacing.xl, minHeight: 128 },
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+    minHeight: 128,
+  },
   column: { alignItems: 'center', flexShrink: 1 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: -spacing.xs },
   shrinkable: { flexShrink: 1 },

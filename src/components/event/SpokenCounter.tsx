@@ -20,7 +20,13 @@ interface SpokenCounterProps {
 }
 
 /** One element for a screen reader, labelled "12 days, 3 hours until Trip". */
-export function SpokenCounter({ title, segment, interaction, style, children }: SpokenCounterProps) {
+export function SpokenCounter({
+  title,
+  segment,
+  interaction,
+  style,
+  children,
+}: SpokenCounterProps) {
   const locale = useLocale();
   const hours = useTick((nowMs) => getTimeParts(segment, nowMs).hours);
   const minutes = useTick((nowMs) => {
@@ -30,8 +36,12 @@ export function SpokenCounter({ title, segment, interaction, style, children }: 
   const label = getSpokenCounter(locale, title, segment, { hours, minutes, seconds: 0 });
 
   return interaction ? (
-    <Touchable {...interaction} label={label} style={style}>{children}</Touchable>
+    <Touchable {...interaction} label={label} style={style}>
+      {children}
+    </Touchable>
   ) : (
-    <View accessible role="img" aria-label={label} style={style}>{children}</View>
+    <View accessible role="img" aria-label={label} style={style}>
+      {children}
+    </View>
   );
 }

@@ -13,14 +13,29 @@ export interface ThemeArtworkProps extends Pick<ArtworkFrame, 'layout' | 'bottom
 }
 
 /** Fills its parent. It is mirrored with the text in right-to-left languages. */
-export const ThemeArtwork = memo(function ThemeArtwork({ theme, layout, bottomInset }: ThemeArtworkProps) {
+export const ThemeArtwork = memo(function ThemeArtwork({
+  theme,
+  layout,
+  bottomInset,
+}: ThemeArtworkProps) {
   const { isRightToLeft } = useLocale();
   const { size, onLayout } = useLayoutSize();
   const idPrefix = useId().replace(/\W/g, '');
-  const xml = useMemo(() => size && renderSvg(theme, { ...size, layout, bottomInset, idPrefix }), [theme, size, layout, bottomInset, idPrefix]);
+  const xml = useMemo(
+    () => size && renderSvg(theme, { ...size, layout, bottomInset, idPrefix }),
+    [theme, size, layout, bottomInset, idPrefix],
+  );
 
   return (
-    <View aria-hidden onLayout={onLayout} style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors[0] }, isRightToLeft && styles.mirrored]}>
+    <View
+      aria-hidden
+      onLayout={onLayout}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: theme.colors[0] },
+        isRightToLeft && styles.mirrored,
+      ]}
+    >
       {xml && <SvgXml xml={xml} width="100%" height="100%" />}
     </View>
   );

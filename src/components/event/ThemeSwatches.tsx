@@ -19,7 +19,14 @@ export function ThemeSwatches({ selectedThemeId, onSelect }: ThemeSwatchesProps)
   return (
     <View role="radiogroup" aria-label={t('editor.theme')} style={styles.swatches}>
       {LANDSCAPE_IDS.map((themeId) => (
-        <Touchable key={themeId} role="radio" label={t(`landscapes.${themeId}`)} aria-checked={themeId === selectedThemeId} onPress={() => onSelect(themeId)} style={[styles.swatch, themeId === selectedThemeId && styles.selected]}>
+        <Touchable
+          key={themeId}
+          role="radio"
+          label={t(`landscapes.${themeId}`)}
+          aria-checked={themeId === selectedThemeId}
+          onPress={() => onSelect(themeId)}
+          style={[styles.swatch, themeId === selectedThemeId && styles.selected]}
+        >
           <Illustration landscapeId={themeId} size={38} />
         </Touchable>
       ))}
@@ -28,7 +35,13 @@ export function ThemeSwatches({ selectedThemeId, onSelect }: ThemeSwatchesProps)
 }
 
 const useStyles = createStylesHook((palette) => ({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -12, paddingHorizontal: 4 },
+  swatches: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -12,
+    paddingHorizontal: 4,
+  },
   swatch: { padding: 2, borderRadius: radii.round, borderWidth: 2, borderColor: 'transparent' },
   selected: { borderColor: palette.accent },
 }));

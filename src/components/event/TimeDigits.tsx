@@ -20,7 +20,11 @@ export function TimeDigits({ segment, part, style, ...textProps }: TimeDigitsPro
   const { formatTwoDigits } = useLocale();
   const value = useTick((nowMs) => getTimeParts(segment, nowMs)[part]);
   return (
-    <AppText {...textProps} testID={`counter-${part}`} style={[{ fontVariant: ['tabular-nums'] }, style]}>
+    <AppText
+      {...textProps}
+      testID={`counter-${part}`}
+      style={[{ fontVariant: ['tabular-nums'] }, style]}
+    >
       {formatTwoDigits(value)}
     </AppText>
   );

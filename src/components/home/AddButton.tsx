@@ -19,6 +19,22 @@ export function AddButton({ onPress }: { onPress(): void }) {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  anchor: { position: 'absolute', bottom: 0, width: '100%', alignItems: 'flex-end', padding: spacing.lg, pointerEvents: 'box-none' },
-  button: { width: sizes.addButton, height: sizes.addButton, alignItems: 'center', borderRadius: radii.round, borderWidth: 2, borderColor: palette.background, backgroundColor: palette.accent, boxShadow: shadows.floating },
+  anchor: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    alignItems: 'flex-end',
+    padding: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  button: {
+    width: sizes.addButton,
+    height: sizes.addButton,
+    alignItems: 'center',
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: palette.background,
+    backgroundColor: palette.accent,
+    boxShadow: shadows.floating,
+  },
 }));

@@ -3,11 +3,11 @@ import { AccessibilityInfo, StyleSheet, type ViewToken } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { createStore } from 'zustand';
 
+import { EventListItem, type VisibleIdsStore } from './EventListItem';
 import { useReportError } from '../../hooks/useAction';
 import { useLocale, useStores } from '../../hooks/useStores';
 import { sizes, spacing } from '../../theme/tokens';
 import { columnStyles } from '../common/Screen';
-import { EventListItem, type VisibleIdsStore } from './EventListItem';
 
 interface EventListProps {
   eventIds: string[];
@@ -20,7 +20,9 @@ export function EventList({ eventIds, isReorderable }: EventListProps) {
   const { t } = useLocale();
   const { events } = useStores();
   const reportError = useReportError();
-  const [visibleIds] = useState(() => createStore<ReturnType<VisibleIdsStore['getState']>>(() => ({ ids: null })));
+  const [visibleIds] = useState(() =>
+    createStore<ReturnType<VisibleIdsStore['getState']>>(() => ({ ids: null })),
+  );
   // A dropped card stays where it was dropped while the move is being written.
   const [droppedIds, setDroppedIds] = useState<string[] | null>(null);
 
@@ -38,7 +40,9 @@ export function EventList({ eventIds, isReorderable }: EventListProps) {
       setDroppedIds(reorderItems(ids, fromIndex, toIndex));
       try {
         await events.moveEvent({ eventId, targetEventId });
-        AccessibilityInfo.announceForAccessibility(t('home.moved', { position: toIndex + 1, total: ids.length }));
+        AccessibilityInfo.announceForAccessibility(
+          t('home.moved', { position: toIndex + 1, total: ids.length }),
+        );
       } catch (error) {
         reportError(error);
       }
@@ -56,12 +60,19 @@ export function EventList({ eventIds, isReorderable }: EventListProps) {
   );
 
   const updateVisibleIds = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<string>[] }) => visibleIds.setState({ ids: new Set(viewableItems.map(({ item }) => item)) }),
+    ({ viewableItems }: { viewableItems: ViewToken<string>[] }) =>
+      visibleIds.setState({ ids: new Set(viewableItems.map(({ item }) => item)) }),
     [visibleIds],
   );
 
   const renderItem = useCallback(
-    ({ item }: { item: string }) => <EventListItem eventId={item} visibleIds={visibleIds} onStep={isReorderable ? stepEvent : null} />,
+    ({ item }: { item: string }) => (
+      <EventListItem
+        eventId={item}
+        visibleIds={visibleIds}
+        onStep={isReorderable ? stepEvent : null}
+      />
+    ),
     [visibleIds, isReorderable, stepEvent],
   );
 

@@ -6,7 +6,12 @@ import { type StoreApi, useStore } from 'zustand';
 
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useCounterSchedule, useEvent, useEventChildren, useEventDisplay } from '../../hooks/useRecords';
+import {
+  useCounterSchedule,
+  useEvent,
+  useEventChildren,
+  useEventDisplay,
+} from '../../hooks/useRecords';
 import { useLocale } from '../../hooks/useStores';
 import { TickingContext } from '../../hooks/useTick';
 import { spacing } from '../../theme/tokens';
@@ -55,7 +60,8 @@ function StoredEventCard({ event, onStep }: StoredEventCardProps) {
             { name: 'moveUp', label: t('home.moveUp') },
             { name: 'moveDown', label: t('home.moveDown') },
           ],
-          onAccessibilityAction: ({ nativeEvent }) => onStep(event.id, nativeEvent.actionName === 'moveUp' ? -1 : 1),
+          onAccessibilityAction: ({ nativeEvent }) =>
+            onStep(event.id, nativeEvent.actionName === 'moveUp' ? -1 : 1),
         }),
       }}
     />
@@ -68,7 +74,11 @@ interface EventListItemProps extends Pick<StoredEventCardProps, 'onStep'> {
 }
 
 /** Subscribes to its own event, so that a save renders only that event's card. */
-export const EventListItem = memo(function EventListItem({ eventId, visibleIds, onStep }: EventListItemProps) {
+export const EventListItem = memo(function EventListItem({
+  eventId,
+  visibleIds,
+  onStep,
+}: EventListItemProps) {
   const event = useEvent(eventId);
   const isScreenTicking = useContext(TickingContext);
   const isVisible = useStore(visibleIds, ({ ids }) => ids?.has(eventId) ?? true);

@@ -28,13 +28,33 @@ function FirstEventActions() {
   const { t } = useLocale();
   return (
     <>
-      <Button label={t('home.create')} icon="add" onPress={() => navigation.navigate('EventEditor')} />
+      <Button
+        label={t('home.create')}
+        icon="add"
+        onPress={() => navigation.navigate('EventEditor')}
+      />
       <ChipGroup isCentered>
         {EVENT_TEMPLATE_IDS.map((templateId) => (
-          <Chip key={templateId} label={t(`templates.${templateId}`)} emoji={EVENT_TEMPLATES[templateId].content.emoji} onPress={() => navigation.navigate('EventEditor', { templateId })} />
+          <Chip
+            key={templateId}
+            label={t(`templates.${templateId}`)}
+            emoji={EVENT_TEMPLATES[templateId].content.emoji}
+            onPress={() => navigation.navigate('EventEditor', { templateId })}
+          />
         ))}
       </ChipGroup>
-      <Button label={t('home.import')} variant="text" onPress={() => navigation.navigate('Import')} />
+      <ChipGroup isCentered>
+        <Button
+          label={t('home.import')}
+          variant="text"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <Button
+          label={t('home.restore')}
+          variant="text"
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </ChipGroup>
     </>
   );
 }
@@ -42,8 +62,15 @@ function FirstEventActions() {
 export function HomeEmptyState({ reason }: { reason: EmptyReason }) {
   const { t } = useLocale();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[columnStyles.column, styles.content]}>
-      <EmptyState {...ILLUSTRATIONS[reason]} title={t(`home.empty.${reason}.title`)} message={t(`home.empty.${reason}.message`)}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[columnStyles.column, styles.content]}
+    >
+      <EmptyState
+        {...ILLUSTRATIONS[reason]}
+        title={t(`home.empty.${reason}.title`)}
+        message={t(`home.empty.${reason}.message`)}
+      >
         {reason === 'noEvents' && <FirstEventActions />}
       </EmptyState>
     </ScrollView>

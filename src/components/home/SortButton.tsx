@@ -19,7 +19,11 @@ export function SortButton() {
           title={t('home.sort')}
           values={SORT_ORDERS}
           selectedValue={sortOrder}
-          getOption={(value) => ({ icon: value === 'date' ? 'calendar-outline' : 'reorder-two', label: t(`home.sortOrders.${value}.label`), description: t(`home.sortOrders.${value}.description`) })}
+          getOption={(value) => ({
+            icon: value === 'date' ? 'calendar-outline' : 'reorder-two',
+            label: t(`home.sortOrders.${value}.label`),
+            description: t(`home.sortOrders.${value}.description`),
+          })}
           onSelect={(value) => updateSettings({ sortOrder: value })}
           onClose={() => setIsOpen(false)}
         />

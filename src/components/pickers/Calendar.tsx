@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DayGrid, MonthGrid, shiftMonths, YearGrid } from './CalendarGrids';
 import { isDateInRange, parseDate } from '../../domain/time/calendar';
 import { useLocale } from '../../hooks/useStores';
 import { spacing } from '../../theme/tokens';
@@ -8,7 +9,6 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
-import { DayGrid, MonthGrid, shiftMonths, YearGrid } from './CalendarGrids';
 
 interface CalendarProps {
   date: string;
@@ -22,8 +22,15 @@ export function Calendar({ date, onChange }: CalendarProps) {
   function renderGridButton(name: 'month' | 'year', value: string) {
     const isOpen = gridName === name;
     return (
-      <Touchable label={t('common.labelWithValue', { label: t(`pickers.${name}`), value })} aria-expanded={isOpen} onPress={() => setGridName(isOpen ? 'day' : name)} style={styles.gridButton}>
-        <AppText variant="headline" tone={isOpen ? 'accent' : 'text'} maxFontSizeMultiplier={1.2}>{value}</AppText>
+      <Touchable
+        label={t('common.labelWithValue', { label: t(`pickers.${name}`), value })}
+        aria-expanded={isOpen}
+        onPress={() => setGridName(isOpen ? 'day' : name)}
+        style={styles.gridButton}
+      >
+        <AppText variant="headline" tone={isOpen ? 'accent' : 'text'} maxFontSizeMultiplier={1.2}>
+          {value}
+        </AppText>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={15} tone="accent" />
       </Touchable>
     );
@@ -32,7 +39,13 @@ export function Calendar({ date, onChange }: CalendarProps) {
   function renderStepButton(monthCount: 1 | -1) {
     const shiftedDate = shiftMonths(date, monthCount);
     return (
-      <IconButton icon={monthCount === 1 ? 'chevron-forward' : 'chevron-back'} label={t(monthCount === 1 ? 'pickers.nextMonth' : 'pickers.previousMonth')} tone="accent" isDisabled={!isDateInRange(shiftedDate)} onPress={() => onChange(shiftedDate)} />
+      <IconButton
+        icon={monthCount === 1 ? 'chevron-forward' : 'chevron-back'}
+        label={t(monthCount === 1 ? 'pickers.nextMonth' : 'pickers.previousMonth')}
+        tone="accent"
+        isDisabled={!isDateInRange(shiftedDate)}
+        onPress={() => onChange(shiftedDate)}
+      />
     );
   }
 
@@ -63,7 +76,12 @@ export function Calendar({ date, onChange }: CalendarProps) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   gridButtons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  gridButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
+  gridButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
   // Six weeks, so that the sheet keeps its height from month to month. The negative margin keeps
   // the days 44 points wide on a 320-point screen.
   body: { minHeight: 292, marginHorizontal: -15 },

@@ -1,13 +1,21 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { addLocalDays, addLocalMonths, getWeekday, MAX_YEAR, MIN_YEAR, parseDate, toDate } from '../../domain/time/calendar';
+import { GridCell } from './GridCell';
+import {
+  addLocalDays,
+  addLocalMonths,
+  getWeekday,
+  MAX_YEAR,
+  MIN_YEAR,
+  parseDate,
+  toDate,
+} from '../../domain/time/calendar';
 import { DAY_MS } from '../../domain/time/localTime';
 import { useLocale } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useTick';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { GridCell } from './GridCell';
 
 interface GridProps {
   date: string;
@@ -31,7 +39,14 @@ export function DayGrid({ date, onSelect }: GridProps) {
   return (
     <View style={styles.grid}>
       {listIndexes(7).map((index) => (
-        <AppText key={`weekday${index}`} aria-hidden variant="captionStrong" tone="textSecondary" isCentered style={styles.weekday}>
+        <AppText
+          key={`weekday${index}`}
+          aria-hidden
+          variant="captionStrong"
+          tone="textSecondary"
+          isCentered
+          style={styles.weekday}
+        >
           {formatWeekday(firstWeekday + index, 'narrowWeekday')}
         </AppText>
       ))}
@@ -39,7 +54,15 @@ export function DayGrid({ date, onSelect }: GridProps) {
       {listIndexes(dayCount).map((index) => {
         const dayMs = addLocalDays(monthStartMs, index);
         return (
-          <GridCell key={index} text={formatNumber(index + 1)} label={formatDate(dayMs, 'long')} columnCount={7} isSelected={toDate(dayMs) === date} isCurrent={toDate(dayMs) === today} onPress={() => onSelect(toDate(dayMs))} />
+          <GridCell
+            key={index}
+            text={formatNumber(index + 1)}
+            label={formatDate(dayMs, 'long')}
+            columnCount={7}
+            isSelected={toDate(dayMs) === date}
+            isCurrent={toDate(dayMs) === today}
+            onPress={() => onSelect(toDate(dayMs))}
+          />
         );
       })}
     </View>
@@ -53,7 +76,15 @@ export function MonthGrid({ date, onSelect }: GridProps) {
     <View style={[styles.grid, styles.months]}>
       {listIndexes(12).map((index) => {
         const monthDate = shiftMonths(date, index - selectedIndex);
-        return <GridCell key={index} text={formatDate(parseDate(monthDate), 'month')} columnCount={3} isSelected={index === selectedIndex} onPress={() => onSelect(monthDate)} />;
+        return (
+          <GridCell
+            key={index}
+            text={formatDate(parseDate(monthDate), 'month')}
+            columnCount={3}
+            isSelected={index === selectedIndex}
+            onPress={() => onSelect(monthDate)}
+          />
+        );
       })}
     </View>
   );
@@ -64,20 +95,37 @@ export function YearGrid({ date, onSelect }: GridProps) {
   const { t, formatPlainNumber } = useLocale();
   const selectedYear = Number(date.slice(0, 4));
   const [decade, setDecade] = useState(selectedYear - (selectedYear % 10));
-  const years = listIndexes(10).map((index) => decade + index).filter((year) => year <= MAX_YEAR);
+  const years = listIndexes(10)
+    .map((index) => decade + index)
+    .filter((year) => year <= MAX_YEAR);
   const decades = listIndexes((MAX_YEAR - MIN_YEAR) / 10 + 1).map((index) => MIN_YEAR + 10 * index);
 
   return (
     <>
       <View style={[styles.grid, styles.years]}>
         {years.map((year) => (
-          <GridCell key={year} text={formatPlainNumber(year)} columnCount={5} isSelected={year === selectedYear} onPress={() => onSelect(shiftMonths(date, 12 * (year - selectedYear)))} />
+          <GridCell
+            key={year}
+            text={formatPlainNumber(year)}
+            columnCount={5}
+            isSelected={year === selectedYear}
+            onPress={() => onSelect(shiftMonths(date, 12 * (year - selectedYear)))}
+          />
         ))}
       </View>
-      <AppText role="heading" variant="captionStrong" tone="textSecondary" isCentered>{t('pickers.decades')}</AppText>
+      <AppText role="heading" variant="captionStrong" tone="textSecondary" isCentered>
+        {t('pickers.decades')}
+      </AppText>
       <ScrollView nestedScrollEnabled style={styles.decades} contentContainerStyle={styles.grid}>
         {decades.map((year) => (
-          <GridCell key={year} text={t('pickers.decade', { year: formatPlainNumber(year) })} columnCount={4} isSelected={false} isCurrent={year === decade} onPress={() => setDecade(year)} />
+          <GridCell
+            key={year}
+            text={t('pickers.decade', { year: formatPlainNumber(year) })}
+            columnCount={4}
+            isSelected={false}
+            isCurrent={year === decade}
+            onPress={() => setDecade(year)}
+          />
         ))}
       </ScrollView>
     </>

@@ -1,4 +1,9 @@
-import { type DateDistance, DISTANCE_DIRECTIONS, DISTANCE_UNITS, getDateAtDistance } from '../../domain/dateDistance';
+import {
+  type DateDistance,
+  DISTANCE_DIRECTIONS,
+  DISTANCE_UNITS,
+  getDateAtDistance,
+} from '../../domain/dateDistance';
 import { parseCount } from '../../domain/parseCount';
 import { MAX_YEAR, MIN_YEAR, parseDate } from '../../domain/time/calendar';
 import { useLocale } from '../../hooks/useStores';
@@ -37,12 +42,35 @@ export function DistanceFields({ input, onChange }: DistanceFieldsProps) {
 
   return (
     <>
-      <TextField label={t('pickers.count')} inputMode="numeric" selectTextOnFocus value={input.countText} error={getError()} onChangeText={(countText) => onChange({ ...input, countText })} />
-      <SegmentedControl label={t('pickers.unit')} values={DISTANCE_UNITS} selectedValue={input.unit} getLabel={(unit) => t(`pickers.units.${unit}`)} onChange={(unit) => onChange({ ...input, unit })} />
-      <SegmentedControl label={t('pickers.direction')} values={DISTANCE_DIRECTIONS} selectedValue={input.direction} getLabel={(direction) => t(`pickers.directions.${direction}`)} onChange={(direction) => onChange({ ...input, direction })} />
+      <TextField
+        label={t('pickers.count')}
+        inputMode="numeric"
+        selectTextOnFocus
+        value={input.countText}
+        error={getError()}
+        onChangeText={(countText) => onChange({ ...input, countText })}
+      />
+      <SegmentedControl
+        label={t('pickers.unit')}
+        values={DISTANCE_UNITS}
+        selectedValue={input.unit}
+        getLabel={(unit) => t(`pickers.units.${unit}`)}
+        onChange={(unit) => onChange({ ...input, unit })}
+      />
+      <SegmentedControl
+        label={t('pickers.direction')}
+        values={DISTANCE_DIRECTIONS}
+        selectedValue={input.direction}
+        getLabel={(direction) => t(`pickers.directions.${direction}`)}
+        onChange={(direction) => onChange({ ...input, direction })}
+      />
       {date !== null && count !== null && (
         <Section>
-          <Row icon="calendar-outline" label={formatDate(parseDate(date), 'full')} description={t(`pickers.${input.direction}.${input.unit}`, { count })} />
+          <Row
+            icon="calendar-outline"
+            label={formatDate(parseDate(date), 'full')}
+            description={t(`pickers.${input.direction}.${input.unit}`, { count })}
+          />
         </Section>
       )}
     </>

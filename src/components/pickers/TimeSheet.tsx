@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Wheel, WHEEL_ROW_HEIGHT, WHEEL_SIDE_ROW_COUNT } from './Wheel';
 import { getMinuteOfDay, toTime } from '../../domain/time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/localTime';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii } from '../../theme/tokens';
 import { Sheet } from '../common/Sheet';
-import { Wheel, WHEEL_ROW_HEIGHT, WHEEL_SIDE_ROW_COUNT } from './Wheel';
 
 interface TimeSheetProps {
   title: string;
@@ -17,7 +17,8 @@ interface TimeSheetProps {
   onClose(): void;
 }
 
-const listLabels = (length: number, format: (index: number) => string) => Array.from({ length }, (_, index) => format(index));
+const listLabels = (length: number, format: (index: number) => string) =>
+  Array.from({ length }, (_, index) => format(index));
 
 export function TimeSheet({ title, time, onSelect, onClose }: TimeSheetProps) {
   const styles = useStyles();
@@ -36,13 +37,33 @@ export function TimeSheet({ title, time, onSelect, onClose }: TimeSheetProps) {
       <View style={styles.wheels}>
         <View style={styles.selection} />
         {uses24HourClock ? (
-          <Wheel label={t('pickers.hour')} items={listLabels(24, formatTwoDigits)} selectedIndex={hour} onChange={setHour} />
+          <Wheel
+            label={t('pickers.hour')}
+            items={listLabels(24, formatTwoDigits)}
+            selectedIndex={hour}
+            onChange={setHour}
+          />
         ) : (
-          <Wheel label={t('pickers.hour')} items={listLabels(12, (index) => formatNumber(index || 12))} selectedIndex={hour % 12} onChange={(index) => setHour(periodIndex * 12 + index)} />
+          <Wheel
+            label={t('pickers.hour')}
+            items={listLabels(12, (index) => formatNumber(index || 12))}
+            selectedIndex={hour % 12}
+            onChange={(index) => setHour(periodIndex * 12 + index)}
+          />
         )}
-        <Wheel label={t('pickers.minute')} items={listLabels(60, formatTwoDigits)} selectedIndex={minute} onChange={setMinute} />
+        <Wheel
+          label={t('pickers.minute')}
+          items={listLabels(60, formatTwoDigits)}
+          selectedIndex={minute}
+          onChange={setMinute}
+        />
         {!uses24HourClock && (
-          <Wheel label={t('pickers.period')} items={[t('pickers.am'), t('pickers.pm')]} selectedIndex={periodIndex} onChange={(index) => setHour(index * 12 + (hour % 12))} />
+          <Wheel
+            label={t('pickers.period')}
+            items={[t('pickers.am'), t('pickers.pm')]}
+            selectedIndex={periodIndex}
+            onChange={(index) => setHour(index * 12 + (hour % 12))}
+          />
         )}
       </View>
     </Sheet>
@@ -52,5 +73,12 @@ export function TimeSheet({ title, time, onSelect, onClose }: TimeSheetProps) {
 const useStyles = createStylesHook((palette) => ({
   // Clock digits keep their order in right-to-left languages.
   wheels: { flexDirection: 'row', justifyContent: 'center', direction: 'ltr' },
-  selection: { position: 'absolute', top: WHEEL_SIDE_ROW_COUNT * WHEEL_ROW_HEIGHT, width: '100%', height: WHEEL_ROW_HEIGHT, borderRadius: radii.button, backgroundColor: palette.accentSoft },
+  selection: {
+    position: 'absolute',
+    top: WHEEL_SIDE_ROW_COUNT * WHEEL_ROW_HEIGHT,
+    width: '100%',
+    height: WHEEL_ROW_HEIGHT,
+    borderRadius: radii.button,
+    backgroundColor: palette.accentSoft,
+  },
 }));

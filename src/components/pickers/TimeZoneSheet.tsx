@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
+import { searchTimeZones, type TimeZoneOption } from './timeZoneOptions';
 import { getOffsetMs } from '../../domain/time/localTime';
 import { findSupportedTimeZone } from '../../domain/time/timeZones';
 import { useDevice, useLocale } from '../../hooks/useStores';
@@ -10,7 +11,6 @@ import { AppText } from '../common/AppText';
 import { OptionRow } from '../common/OptionSheet';
 import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
-import { searchTimeZones, type TimeZoneOption } from './timeZoneOptions';
 
 interface TimeZoneSheetProps {
   selectedTimeZone: string;
@@ -20,7 +20,12 @@ interface TimeZoneSheetProps {
   onClose(): void;
 }
 
-export function TimeZoneSheet({ selectedTimeZone, instantMs, onSelect, onClose }: TimeZoneSheetProps) {
+export function TimeZoneSheet({
+  selectedTimeZone,
+  instantMs,
+  onSelect,
+  onClose,
+}: TimeZoneSheetProps) {
   const styles = useStyles();
   const { t, formatUtcOffset } = useLocale();
   const deviceTimeZone = useDevice((device) => device.timeZone);
@@ -33,7 +38,9 @@ export function TimeZoneSheet({ selectedTimeZone, instantMs, onSelect, onClose }
       <OptionRow
         label={city}
         description={timeZone === deviceTimeZone ? t('pickers.deviceTimeZone') : country}
-        value={t('event.utcOffset', { offset: formatUtcOffset(getOffsetMs(instantMs, supportedTimeZone)) })}
+        value={t('event.utcOffset', {
+          offset: formatUtcOffset(getOffsetMs(instantMs, supportedTimeZone)),
+        })}
         isSelected={timeZone === selectedTimeZone}
         onPress={() => {
           onSelect(timeZone);
@@ -53,7 +60,11 @@ export function TimeZoneSheet({ selectedTimeZone, instantMs, onSelect, onClose }
         keyboardShouldPersistTaps="handled"
         windowSize={5}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={<AppText tone="textSecondary" isCentered style={styles.empty}>{t('pickers.noTimeZones')}</AppText>}
+        ListEmptyComponent={
+          <AppText tone="textSecondary" isCentered style={styles.empty}>
+            {t('pickers.noTimeZones')}
+          </AppText>
+        }
       />
     </Sheet>
   );

@@ -47,7 +47,9 @@ export function Wheel({ label, items, selectedIndex, onChange }: WheelProps) {
       aria-valuenow={selectedIndex}
       aria-valuetext={items[selectedIndex]}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => jumpToIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        jumpToIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
       style={styles.wheel}
     >
       <ScrollView
@@ -59,12 +61,24 @@ export function Wheel({ label, items, selectedIndex, onChange }: WheelProps) {
         decelerationRate="fast"
         scrollEventThrottle={16}
         onContentSizeChange={() => scrollToIndex(selectedIndex)}
-        onScroll={({ nativeEvent }) => selectIndex(Math.round(nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT))}
+        onScroll={({ nativeEvent }) =>
+          selectIndex(Math.round(nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT))
+        }
         contentContainerStyle={styles.content}
       >
         {items.map((item, index) => (
-          <Pressable key={item} accessible={false} tabIndex={-1} onPress={() => jumpToIndex(index)} style={styles.row}>
-            <AppText variant={index === selectedIndex ? 'title' : 'body'} tone={index === selectedIndex ? 'text' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
+          <Pressable
+            key={item}
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => jumpToIndex(index)}
+            style={styles.row}
+          >
+            <AppText
+              variant={index === selectedIndex ? 'title' : 'body'}
+              tone={index === selectedIndex ? 'text' : 'textSecondary'}
+              maxFontSizeMultiplier={1.3}
+            >
               {item}
             </AppText>
           </Pressable>

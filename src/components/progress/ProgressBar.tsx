@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { radii } from '../../theme/tokens';
 import { useAnimatedPercent } from './useAnimatedPercent';
+import { radii } from '../../theme/tokens';
 
 export interface ProgressProps {
   percent: number;
@@ -10,7 +10,12 @@ export interface ProgressProps {
   trackColor: string;
 }
 
-export function ProgressBar({ percent, color, trackColor, height = 4 }: ProgressProps & { height?: number }) {
+export function ProgressBar({
+  percent,
+  color,
+  trackColor,
+  height = 4,
+}: ProgressProps & { height?: number }) {
   const animatedPercent = useAnimatedPercent(percent);
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { withOpacity } from '../../theme/contrast';
 import type { ProgressProps } from './ProgressBar';
+import { withOpacity } from '../../theme/contrast';
 
 /** A longer interval has one cell for each percent instead of one for each day. */
 const MAX_CELL_COUNT = 100;
@@ -11,7 +11,13 @@ interface ProgressGridProps extends ProgressProps {
   elapsedDays: number;
 }
 
-export function ProgressGrid({ percent, totalDays, elapsedDays, color, trackColor }: ProgressGridProps) {
+export function ProgressGrid({
+  percent,
+  totalDays,
+  elapsedDays,
+  color,
+  trackColor,
+}: ProgressGridProps) {
   const hasDayCells = totalDays >= 1 && totalDays <= MAX_CELL_COUNT;
   const cellCount = hasDayCells ? totalDays : MAX_CELL_COUNT;
   const filledCount = hasDayCells ? elapsedDays : percent;

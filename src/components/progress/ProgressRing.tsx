@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useLocale } from '../../hooks/useStores';
 import type { ProgressProps } from './ProgressBar';
 import { useAnimatedPercent } from './useAnimatedPercent';
+import { useLocale } from '../../hooks/useStores';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -15,12 +15,21 @@ interface ProgressRingProps extends ProgressProps {
   children?: ReactNode;
 }
 
-export function ProgressRing({ percent, color, trackColor, size, strokeWidth, children }: ProgressRingProps) {
+export function ProgressRing({
+  percent,
+  color,
+  trackColor,
+  size,
+  strokeWidth,
+  children,
+}: ProgressRingProps) {
   const { isRightToLeft } = useLocale();
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const animatedPercent = useAnimatedPercent(percent);
-  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - animatedPercent.get() / 100) }));
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - animatedPercent.get() / 100),
+  }));
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
   const transform = [{ scaleX: isRightToLeft ? -1 : 1 }, { rotate: '-90deg' }];
 
@@ -29,7 +38,15 @@ export function ProgressRing({ percent, color, trackColor, size, strokeWidth, ch
       <View aria-hidden style={[StyleSheet.absoluteFill, { transform }]}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={trackColor} />
-          {percent > 0 && <AnimatedCircle {...circle} stroke={color} strokeLinecap="round" strokeDasharray={circumference} animatedProps={animatedProps} />}
+          {percent > 0 && (
+            <AnimatedCircle
+              {...circle}
+              stroke={color}
+              strokeLinecap="round"
+              strokeDasharray={circumference}
+              animatedProps={animatedProps}
+            />
+          )}
         </Svg>
       </View>
       {children}

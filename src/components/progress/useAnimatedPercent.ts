@@ -7,7 +7,9 @@ import { durations } from '../../theme/tokens';
 export function useAnimatedPercent(percent: number): SharedValue<number> {
   const animatedPercent = useSharedValue(0);
   useEffect(() => {
-    animatedPercent.set(withTiming(percent, { duration: durations.fill, easing: Easing.out(Easing.cubic) }));
+    animatedPercent.set(
+      withTiming(percent, { duration: durations.fill, easing: Easing.out(Easing.cubic) }),
+    );
   }, [animatedPercent, percent]);
   return animatedPercent;
 }

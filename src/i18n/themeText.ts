@@ -1,0 +1,10 @@
+import type { Locale } from './locale';
+import type { EventTheme } from '../theme/EventTheme';
+import type { LandscapeId } from '../theme/landscapeThemes';
+import type { PremiumThemeId } from '../theme/premiumThemes';
+
+export function getThemeName({ t }: Locale, { id, pack }: EventTheme): string {
+  return pack === 'landscapes'
+    ? t(`landscapes.${id as LandscapeId}`)
+    : t(`themes.names.${id as PremiumThemeId}`);
+}

@@ -10,4 +10,14 @@ export const widgetConfigSchema = z.object({
   /** Null follows the event's own look. */
   themeId: z.string().max(40).nullable(),
   showSeconds: z.boolean(),
+  /** Whether the large size lists the events of the other configurations. */
+  listsOtherEvents: z.boolean().default(true),
 });
+
+export type WidgetSize = (typeof WIDGET_SIZES)[number];
+export type WidgetConfigContent = z.infer<typeof widgetConfigSchema>;
+export type WidgetConfig = WidgetConfigContent & { id: string };
+
+export function isLockScreenSize(size: WidgetSize): size is 'lockInline' | 'lockRect' {
+  return size === 'lockInline' || size === 'lockRect';
+}

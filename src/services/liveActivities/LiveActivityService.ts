@@ -1,1 +1,13 @@
-export type LiveActivityService = object;
+import type { LiveActivityContent } from '../../domain/widgets/liveActivity';
+
+/** ActivityKit on iOS, and an ongoing notification on Android. */
+export interface LiveActivityService {
+  /** Prompts if the system can still ask, and resolves to whether activities are allowed. */
+  requestPermission(): Promise<boolean>;
+  /** The activities that the user has not dismissed and the system has not ended. */
+  listIds(): Promise<string[]>;
+  /** Resolves to the system's id of the new activity. */
+  start(content: LiveActivityContent): Promise<string>;
+  update(id: string, content: LiveActivityContent): Promise<void>;
+  end(id: string): Promise<void>;
+}

@@ -7,11 +7,12 @@ import {
   slugSchema,
 } from '../domain/sharing/shareLink';
 import { createTaskQueue } from '../domain/taskQueue';
-import { MINUTE_MS, SECOND_MS } from '../domain/time/localTime';
-import type { DatabaseChange } from '../services/database/database';
 import { createLinkRequests, isNotFoundError } from './sharing/linkRequests';
 import type { StoredLink } from './sharing/storedLinks';
 import type { CoreStores, Stores } from './Stores';
+import { MINUTE_MS, SECOND_MS } from '../domain/time/localTime';
+import type { CapturableView } from '../services/cardCapture/CardCapture';
+import type { DatabaseChange } from '../services/database/database';
 
 /** A revocation is permanent, so it waits until the deletion can no longer be undone. */
 export const DELETION_DELAY_MS = 8 * SECOND_MS;
@@ -20,6 +21,8 @@ export const RETRY_DELAY_MS = MINUTE_MS;
 export interface ShareState {
   /** The result of the latest exchange with the server. */
   status: 'idle' | 'loading' | 'failed';
+  /** Captures `card`, opens the system share sheet with the image, and counts the share. */
+  shareImage(card: CapturableView): Promise<void>;
   /** Resolves to the event's active link, which is created if it has none. Needs a connection. */
   createLink(eventId: string): Promise<ShareLink>;
   /** Resolves when the revocation has been sent or, failing that, queued. */
@@ -36,9 +39,10 @@ export type ShareStore = StoreApi<ShareState>;
 export function createShareStore(
   stores: CoreStores & Pick<Stores, 'account' | 'entitlement' | 'achievements'>,
 ): ShareStore {
-  const { services, records, account, device, diagnostics } = stores;
+  const { services, records, account, entitlement, achievements, device, diagnostics } = stores;
   const requests = createLinkRequests(stores);
   const enqueue = createTaskQueue();
+  const undoableEventIds = new Set<string>();
   const getUserId = () => account.getState().user?.uid;
 
   function queueRevocations(shouldRevoke: (link: StoredLink) => boolean) {
@@ -47,10 +51,12 @@ export function createShareStore(
     );
   }
 
-  const isEventDeleted = (link: StoredLink) => records.getState().deleted.event.has(link.eventId);
+  const isEventDeleted = ({ eventId }: StoredLink) =>
+    records.getState().deleted.event.has(eventId) && !undoableEventIds.has(eventId);
 
   async function exchangeChanges({ shouldPull }: { shouldPull: boolean }) {
     if (shouldPull) await queueRevocations(isEventDeleted);
+    await account.getState().refresh();
     const ownerId = getUserId();
     if (!ownerId || !device.getState().isOnline) return;
 
@@ -77,20 +83,22 @@ export function createShareStore(
 
   function start() {
     const { synchronize } = store.getState();
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    let deletionTimer: ReturnType<typeof setTimeout> | undefined;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    function scheduleSynchronize(delayMs: number) {
-      clearTimeout(timer);
-      timer = setTimeout(() => {
-        timer = undefined;
-        void synchronize();
-      }, delayMs);
+    function finalizeDeletions() {
+      if (undoableEventIds.size === 0) return;
+      undoableEventIds.clear();
+      void synchronize();
     }
 
     function handleCommit({ put = [] }: DatabaseChange) {
       const sources = put.filter(({ type }) => type === 'event' || type === 'reset');
-      if (sources.some(({ type, deletedAt }) => type === 'event' && deletedAt !== null)) {
-        scheduleSynchronize(DELETION_DELAY_MS);
+      const deletedEvents = sources.filter(({ type, deletedAt }) => type === 'event' && deletedAt);
+      if (deletedEvents.length > 0) {
+        deletedEvents.forEach(({ id }) => undoableEventIds.add(id));
+        clearTimeout(deletionTimer);
+        deletionTimer = setTimeout(finalizeDeletions, DELETION_DELAY_MS);
       }
       if (sources.length > 0) void runExchange({ shouldPull: false });
     }
@@ -113,14 +121,16 @@ export function createShareStore(
       device.subscribe(({ isOnline, isForeground }, previous) => {
         const hasReconnected = isOnline && !previous.isOnline;
         const hasResumed = isForeground && !previous.isForeground;
+        if (hasReconnected || hasResumed) void synchronize();
         // Timers do not run in the background.
-        const isTimerSuspended = !isForeground && previous.isForeground && timer !== undefined;
-        if (hasReconnected || hasResumed || isTimerSuspended) void synchronize();
+        if (!isForeground) finalizeDeletions();
       }),
       store.subscribe(({ status }) => {
-        if (status === 'failed' && timer === undefined) scheduleSynchronize(RETRY_DELAY_MS);
+        if (status !== 'failed') return;
+        clearTimeout(retryTimer);
+        retryTimer = setTimeout(synchronize, RETRY_DELAY_MS);
       }),
-      () => clearTimeout(timer),
+      () => [deletionTimer, retryTimer].forEach(clearTimeout),
     ];
     void synchronize();
     return () => stopFunctions.forEach((stop) => stop());
@@ -129,10 +139,22 @@ export function createShareStore(
   const store: ShareStore = createStore<ShareState>(() => ({
     status: 'idle',
 
+    async shareImage(card) {
+      await services.fileSharing.shareFile({
+        name: 'Yonday.png',
+        mimeType: 'image/png',
+        typeIdentifier: 'public.png',
+        content: await services.cardCapture.capturePng(card),
+      });
+      await achievements.getState().recordShare();
+    },
+
     createLink: (eventId) =>
       enqueue(async () => {
         const ownerId = getUserId();
         if (!ownerId) throw new Error(`Creating a link for event ${eventId} needs an account`);
+        // The server decides the watermark, so it must know of a purchase that was just made.
+        await entitlement.getState().refresh();
         // Otherwise the server would return a link whose revocation is queued.
         await requests.pushChanges(ownerId);
         return requests.createLink(ownerId, eventId);

@@ -1,8 +1,9 @@
+import { type CounterData, createCounterView } from './counterView';
 import { SECOND_MS } from '../../../../src/domain/time/localTime';
 import { findSupportedTimeZone } from '../../../../src/domain/time/timeZones';
-import { type CounterData, createCounterView } from './counterView';
 
-const data: CounterData = JSON.parse(document.body.dataset.counter ?? '');
+const dataJson = document.querySelector('[data-counter]')?.getAttribute('data-counter');
+const data: CounterData = JSON.parse(dataJson ?? '');
 const timeZone = findSupportedTimeZone(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? 'UTC';
 const view = createCounterView(data, timeZone);
 

@@ -1,5 +1,27 @@
-import type { EventRecord } from '../../domain/records/recordTypes';
+import { View } from 'react-native';
 
-export function SyncMark(_props: { event: EventRecord; color: string }) {
-  return null;
+import { useEventSyncNotice } from './useEventSyncNotice';
+import type { EventRecord } from '../../domain/records/recordTypes';
+import { useConflicts } from '../../hooks/useSync';
+import { Icon } from '../common/Icon';
+
+interface SyncMarkProps {
+  event: EventRecord;
+  color: string;
+}
+
+/** Decorative. The banners on Home and Detail say the same in words. */
+export function SyncMark({ event, color }: SyncMarkProps) {
+  const hasConflict = useConflicts(event.id).length > 0;
+  const notice = useEventSyncNotice(event);
+  if (!hasConflict && !notice) return null;
+  return (
+    <View testID={hasConflict ? 'conflict-mark' : 'pending-mark'}>
+      <Icon
+        name={hasConflict ? 'git-compare-outline' : 'cloud-upload-outline'}
+        size={17}
+        color={color}
+      />
+    </View>
+  );
 }

@@ -10,6 +10,8 @@ export interface Conflict {
   losing: StoredRecord;
   /** Undefined if the record has been purged. */
   current: StoredRecord | undefined;
+  /** The event concerned: the active one, or else the losing edit of a deleted one. */
+  event: EventRecord;
 }
 
 function toConflict(collection: RecordCollection, losingVersion: LosingVersion): Conflict | null {
@@ -29,9 +31,9 @@ function toConflict(collection: RecordCollection, losingVersion: LosingVersion):
   );
   if (!losing) return null;
   // The other records of a deleted event are hidden, and so are their conflicts.
-  const isVisible =
-    losing.type === 'event' || collection.active.event.has(losingVersion.subjectEventId);
-  return isVisible ? { losingVersion, losing, current: findRecord(collection, losing) } : null;
+  const event = collection.active.event.get(losingVersion.subjectEventId) ?? losing;
+  if (event.type !== 'event') return null;
+  return { losingVersion, losing, current: findRecord(collection, losing), event };
 }
 
 /** The conflicts that await review, latest first. Pass `eventId` for those of one event. */
@@ -47,14 +49,6 @@ export function listConflicts(
     .flatMap((losingVersion) => toConflict(collection, losingVersion) ?? []);
 }
 
-export function getEventSyncState(
-  collection: RecordCollection,
-  event: EventRecord,
-  nowMs: number,
-): EventRecord['syncState'] | 'conflict' {
-  return listConflicts(collection, nowMs, event.id).length > 0 ? 'conflict' : event.syncState;
-}
-
 function createReplacement(record: StoredRecord): RecordEdit {
   const { type, id, deletedAt } = record;
   return { type, id, content: record, isDeleted: deletedAt !== null } as RecordEdit;
@@ -64,14 +58,19 @@ export function planKeepCurrent({ losingVersion }: Conflict): RecordEdit[] {
   return [{ type: 'losingVersion', id: losingVersion.id, content: {}, isDeleted: true }];
 }
 
+export function planUndoKeepCurrent({ losingVersion }: Conflict): RecordEdit[] {
+  return [createReplacement(losingVersion)];
+}
+
 export function planRestore(conflict: Conflict): RecordEdit[] {
   return [createReplacement(conflict.losing), ...planKeepCurrent(conflict)];
 }
 
 /** Reverses `planRestore`, given the conflict as it was before. */
-export function planUndoRestore({ losingVersion, losing, current }: Conflict): RecordEdit[] {
+export function planUndoRestore(conflict: Conflict): RecordEdit[] {
+  const { losing, current } = conflict;
   return [
     createReplacement(current ?? { ...losing, deletedAt: losing.updatedAt }),
-    createReplacement(losingVersion),
+    ...planUndoKeepCurrent(conflict),
   ];
 }

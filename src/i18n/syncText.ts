@@ -2,9 +2,10 @@ import { formatOccurrence } from './eventText';
 import type { Locale } from './locale';
 import { formatOffset } from './reminderText';
 import { getOccurrence } from '../domain/occurrences';
-import { countCharacters } from '../domain/records/fields';
 import { toKnownCategory } from '../domain/records/event';
+import { countCharacters } from '../domain/records/fields';
 import type { EventRecord, StoredRecord } from '../domain/records/recordTypes';
+import { toKnownSound } from '../domain/reminders/sounds';
 import type { Conflict } from '../domain/sync/conflicts';
 import { toLocalMs } from '../domain/time/localTime';
 
@@ -61,12 +62,20 @@ function describeRecord(context: DescriptionContext, record: StoredRecord): Vers
   switch (record.type) {
     case 'event':
       return describeEvent({ ...context, event: record });
-    case 'reminder':
+    case 'reminder': {
+      const soundId = toKnownSound(record.soundId);
       return [
-        { label: t('conflict.reminder'), value: formatOffset(locale, record.offsetMinutes, event.allDay) },
+        {
+          label: t('conflict.reminder'),
+          value: formatOffset(locale, record.offsetMinutes, event.allDay),
+        },
         { label: t('conflict.enabled'), value: t(record.enabled ? 'conflict.yes' : 'conflict.no') },
-        { label: t('conflict.sound'), value: formatSoundName(locale, record.soundId) },
+        {
+          label: t('conflict.sound'),
+          value: t(soundId ? `sounds.names.${soundId}` : 'conflict.standardSound'),
+        },
       ];
+    }
     case 'capsule': {
       const unlockMs = toLocalMs(Date.parse(record.unlockAt), deviceTimeZone);
       // A conflict must not reveal a message that has not been opened.

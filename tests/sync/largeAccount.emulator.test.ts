@@ -17,7 +17,9 @@ async function syncWithInterruption(services, functionName, requestNumber) {
   };
 
   const interrupted = await openPhone(services);
-  interrupted.stores.sync.subscribe(({ progress }) => progress && fractions.push(progress.fraction));
+  interrupted.stores.sync.subscribe(
+    ({ progress }) => progress && fractions.push(progress.fraction),
+  );
   await interrupted.sync();
   const restarted = await openPhone(services);
   await restarted.sync();

@@ -3,7 +3,11 @@ import { INITIAL_CURSOR, MAX_ACCOUNT_PHOTO_COUNT } from '../../../src/domain/syn
 import { createCloudMediaStore } from '../../../src/services/mediaStore/cloudMediaStore';
 import { createAdminDependencies } from '../../../tests/support/emulatorAdmin';
 import { createEmulatorClient, createSignedInClient } from '../../../tests/support/emulatorClient';
-import { buildCapsuleChange, buildChange, createSyncApi } from '../../../tests/support/sync/changes';
+import {
+  buildCapsuleChange,
+  buildChange,
+  createSyncApi,
+} from '../../../tests/support/sync/changes';
 import { buildEvent } from '../../../tests/support/testStores';
 
 const PHOTO_BYTES = new Uint8Array([1, 2, 3]);
@@ -167,9 +171,11 @@ describe('media', () => {
   test('a larger photo is refused', async () => {
     const { media } = await createAccount();
 
-    await expect(media.put('photo.jpg', new Uint8Array(MAX_PHOTO_BYTES + 3))).rejects.toMatchObject({
-      code: 'invalid-argument',
-    });
+    await expect(media.put('photo.jpg', new Uint8Array(MAX_PHOTO_BYTES + 3))).rejects.toMatchObject(
+      {
+        code: 'invalid-argument',
+      },
+    );
   });
 
   test('a photo past the quota is refused until another is removed', async () => {

@@ -1,9 +1,9 @@
 import { createFakeDevice } from '../../../dev/fakeDevice';
 import { BackendError } from '../../../src/services/backend/Backend';
+import { signInTestUser } from '../fakeCloud';
 import { createSqliteFile } from '../sqliteFile';
 import { createTestServices } from '../testServices';
 import { openStores } from '../testStores';
-import { signInTestUser } from '../fakeCloud';
 
 /** One in-memory database that survives restarts. */
 function createPersistentMemoryFile() {

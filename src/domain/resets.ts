@@ -2,6 +2,8 @@ import { getCounterSegment } from './counter';
 import { getEventTimeZone } from './occurrences';
 import type { EventSchedule } from './records/event';
 import type { ResetContent } from './records/reset';
+import { getDateAt, toIsoInstant } from './time/calendar';
+import { floorToSecond } from './time/localTime';
 
 /** A completed stretch of a count-up, from its start or a reset to the next reset. */
 export interface Streak<Reset> {
@@ -78,4 +80,30 @@ export function getStreakSummary<Reset extends ResetTime>(
     bestDays: Math.max(...lengths),
     averageDays: Math.round(totalDays / lengths.length),
   };
+}
+
+export type ResetError = 'inFuture' | 'beforeStart';
+
+/**
+ * The `resetAt` for a reset now, or at an `earlier` date and time on the device. `schedule` comes
+ * from `getCounterSchedule`.
+ */
+export function planReset(
+  schedule: EventSchedule,
+  earlier: { date: string; time: string } | null,
+  nowMs: number,
+  deviceTimeZone: string,
+): { resetAt: string; error: ResetError | null } {
+  const getResetAt = (date: string, time: string) =>
+    schedule.allDay
+      ? toIsoInstant(date, '00:00', getEventTimeZone(schedule, 'UTC'))
+      : toIsoInstant(date, time, deviceTimeZone);
+  const latestAt = schedule.allDay
+    ? getResetAt(getDateAt(nowMs, deviceTimeZone), '00:00')
+    : new Date(floorToSecond(nowMs)).toISOString();
+
+  const resetAt = earlier ? getResetAt(earlier.date, earlier.time) : latestAt;
+  if (resetAt > latestAt) return { resetAt, error: 'inFuture' };
+  const isBeforeStart = Date.parse(resetAt) < Date.parse(schedule.targetAt);
+  return { resetAt, error: isBeforeStart ? 'beforeStart' : null };
 }

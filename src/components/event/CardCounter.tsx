@@ -33,7 +33,7 @@ export function CardCounter({ segment, look }: CardCounterProps) {
             <AppText key={label} {...textProps} style={numeralStyle}>
               {number}
               <AppText {...textProps} variant="label" style={styles.inlineLabel}>
-                {index < amountTexts.length - 1 ? ` ${label}  ` : ` ${label}`}
+                {index < amountTexts.length - 1 ? `\u2002${label}\u2002` : `\u2002${label}`}
               </AppText>
             </AppText>
           ))}

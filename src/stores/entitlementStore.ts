@@ -1,6 +1,9 @@
 import { deepEqual } from 'fast-equals';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { accountEntitlementCache, storeEntitlementCache } from './entitlementCache';
+import { checkAccountEntitlement, checkStoreEntitlement } from './entitlementChecks';
+import type { CoreStores, Stores } from './Stores';
 import {
   type Entitlement,
   NO_SUBSCRIPTION,
@@ -9,9 +12,6 @@ import {
 } from '../domain/entitlement';
 import { createTaskQueue } from '../domain/taskQueue';
 import type { PurchaseResult } from '../services/billing/BillingService';
-import { accountEntitlementCache, storeEntitlementCache } from './entitlementCache';
-import { checkAccountEntitlement, checkStoreEntitlement } from './entitlementChecks';
-import type { CoreStores, Stores } from './Stores';
 
 export type RestoreResult = 'restored' | 'notFound' | 'cancelled';
 

@@ -1,4 +1,6 @@
-export type ThemePack = 'landscapes' | 'neon' | 'glass' | 'gradient' | 'minimal';
+export const THEME_PACKS = ['landscapes', 'neon', 'glass', 'gradient', 'minimal'] as const;
+
+export type ThemePack = (typeof THEME_PACKS)[number];
 
 export interface ArtworkFrame {
   width: number;

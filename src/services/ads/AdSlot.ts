@@ -1,10 +1,24 @@
-import type { ComponentType } from 'react';
+import type { PremiumFeature } from '../../domain/limits';
+import type { Translate } from '../../i18n/translate';
 
-export interface AdBannerProps {
-  /** False unless the user has allowed personalised ads. */
-  isPersonalised: boolean;
+/** Counts only: no title, date or other content of an event. */
+export interface AppUsage {
+  eventCount: number;
+  reminderCount: number;
+  widgetCount: number;
 }
 
+export type AdRequest = { isPersonalised: false } | { isPersonalised: true; usage: AppUsage };
+
+export interface Ad {
+  /** Marks the banner as an advertisement. */
+  label: string;
+  text: string;
+  /** The Paywall opens for this feature. */
+  feature: PremiumFeature;
+}
+
+/** Supplies the banner at the bottom of Home. */
 export interface AdSlot {
-  Banner: ComponentType<AdBannerProps>;
+  getAd(request: AdRequest, t: Translate): Ad;
 }

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FeaturePreview } from './FeaturePreview';
+import type { PremiumFeature } from '../../domain/limits';
+import { useIsPremium, useLocale } from '../../hooks/useStores';
+import { LANDSCAPE_THEMES } from '../../theme/landscapeThemes';
+import { radii, spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { columnStyles } from '../common/Screen';
+import { ThemeArtwork } from '../event/ThemeArtwork';
+
+export const PAYWALL_THEME = LANDSCAPE_THEMES.night;
+
+export function PaywallHero({ feature }: { feature: PremiumFeature | undefined }) {
+  const { t } = useLocale();
+  const isPremium = useIsPremium();
+  return (
+    <View>
+      <ThemeArtwork theme={PAYWALL_THEME} layout="backdrop" bottomInset={spacing.lg} />
+      <View style={[columnStyles.column, styles.content]}>
+        <AppText
+          role="heading"
+          variant="display"
+          color={PAYWALL_THEME.textColor}
+          maxFontSizeMultiplier={1.4}
+          isCentered
+          style={styles.headline}
+        >
+          {t(isPremium ? 'premium.status.active' : `premium.headlines.${feature ?? 'general'}`)}
+        </AppText>
+        <View aria-hidden>
+          <FeaturePreview feature={feature} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: radii.sheet + spacing.xxl },
+  headline: { alignSelf: 'center', maxWidth: 320, fontSize: 28, lineHeight: 36 },
+});

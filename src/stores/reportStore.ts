@@ -1,13 +1,79 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { defineDeviceValue } from './deviceValue';
 import type { CoreStores, Stores } from './Stores';
+import type { Diagnostics } from '../domain/diagnostics';
+import { type IssueReport, issueReportSchema } from '../domain/issueReport';
+import { createTaskQueue } from '../domain/taskQueue';
+
+export const queuedReports = defineDeviceValue('queuedReports', z.array(issueReportSchema), []);
 
 export interface ReportState {
+  collectDiagnostics(): Promise<Diagnostics>;
+  /** Stores the report, then tries to send it. Rejects if it is invalid or cannot be stored. */
+  submit(report: Omit<IssueReport, 'id'>): Promise<'sent' | 'queued'>;
+  /** Never rejects. A report leaves the queue only when the server has acknowledged it. */
+  sendQueued(): Promise<void>;
   start(): () => void;
 }
 
 export type ReportStore = StoreApi<ReportState>;
 
-export function createReportStore(_stores: CoreStores & Pick<Stores, 'account'>): ReportStore {
-  return createStore<ReportState>(() => ({ start: () => () => undefined }));
+export function createReportStore(stores: CoreStores & Pick<Stores, 'account'>): ReportStore {
+  const { services, device, locale, records, account, diagnostics } = stores;
+  const enqueue = createTaskQueue();
+  const listQueuedReports = () => queuedReports.read(records.getState());
+
+  async function sendReport(report: IssueReport) {
+    try {
+      await services.backend.call('submitIssueReport', report);
+      await queuedReports.update(records, (reports) =>
+        reports.filter(({ id }) => id !== report.id),
+      );
+    } catch (error) {
+      diagnostics.getState().logError('reports.send', error);
+    }
+  }
+
+  return createStore<ReportState>((_set, get) => ({
+    collectDiagnostics: async () => ({
+      appVersion: services.appInfo.version,
+      operatingSystem: services.appInfo.operatingSystem,
+      language: locale.getState().language,
+      timeZone: device.getState().timeZone,
+      eventCount: records.getState().active.event.size,
+      log: await diagnostics.getState().readLog(),
+    }),
+
+    async submit(fields) {
+      const report = issueReportSchema.parse({ ...fields, id: services.cryptography.createId() });
+      await queuedReports.update(records, (reports) => [...reports, report]);
+      await get().sendQueued();
+      return listQueuedReports().some(({ id }) => id === report.id) ? 'queued' : 'sent';
+    },
+
+    sendQueued: () =>
+      enqueue(async () => {
+        for (const report of listQueuedReports()) {
+          if (device.getState().isOnline) await sendReport(report);
+        }
+      }),
+
+    start() {
+      void get().sendQueued();
+      const unsubscribers = [
+        device.subscribe((state, previous) => {
+          const hasReconnected = state.isOnline && !previous.isOnline;
+          const hasResumed = state.isForeground && !previous.isForeground;
+          if (hasReconnected || hasResumed) void get().sendQueued();
+        }),
+        // The server refuses a deleted account's token, but accepts the report without a token.
+        account.subscribe(({ user }, previous) => {
+          if (!user && previous.user) void get().sendQueued();
+        }),
+      ];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+  }));
 }

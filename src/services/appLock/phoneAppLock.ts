@@ -1,5 +1,34 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
 import type { AppLockService } from './AppLockService';
 
+const MAX_BLUR_INTENSITY = 1;
+const CANCELLATION_ERRORS = ['user_cancel', 'system_cancel', 'app_cancel'];
+
 export function createPhoneAppLock(): AppLockService {
-  return {};
+  return {
+    async authenticate(promptMessage) {
+      if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'noPasscode';
+      const result = await authenticateAsync({ promptMessage, disableDeviceFallback: false });
+      if (result.success) return 'success';
+      return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
+    },
+
+    setSwitcherProtection(isEnabled) {
+      if (Platform.OS === 'ios') {
+        return isEnabled
+          ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+          : disableAppSwitcherProtectionAsync();
+      }
+      // FLAG_SECURE blanks the app in Recents. It also blocks screenshots.
+      return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    },
+  };
 }

@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { ResidualFiles } from './ResidualFiles';
 
-/** Where the Expo modules put their copies. The other cache directories belong to the system. */
-const CACHE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+/** Where exports and picked files are copied. The other cache directories belong to the system. */
+const CACHE_DIRECTORY_NAMES = ['shared', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 export const phoneResidualFiles: ResidualFiles = {
   async removeAll() {

@@ -1,3 +1,38 @@
+import { useState } from 'react';
+
+import licences from '../../assets/licences.json';
+import { AppText } from '../components/common/AppText';
+import { Row } from '../components/common/Row';
+import { Screen } from '../components/common/Screen';
+import { Section } from '../components/common/Section';
+import { Sheet } from '../components/common/Sheet';
+import { useLocale } from '../hooks/useStores';
+
+type LicensedPackage = (typeof licences.packages)[number];
+
 export function LicencesScreen() {
-  return null;
+  const { t } = useLocale();
+  const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null);
+
+  return (
+    <Screen title={t('settings.licences')}>
+      <Section>
+        {licences.packages.map((licensedPackage) => (
+          <Row
+            key={licensedPackage.name}
+            label={licensedPackage.name}
+            description={licensedPackage.licence}
+            onPress={() => setOpenPackage(licensedPackage)}
+          />
+        ))}
+      </Section>
+      {openPackage && (
+        <Sheet title={openPackage.name} onClose={() => setOpenPackage(null)}>
+          <AppText selectable variant="label" tone="textSecondary">
+            {licences.texts[openPackage.textIndex]}
+          </AppText>
+        </Sheet>
+      )}
+    </Screen>
+  );
 }

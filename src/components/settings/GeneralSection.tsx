@@ -1,0 +1,41 @@
+import { LanguageRow } from './LanguageRow';
+import { APPEARANCES } from '../../domain/settings';
+import { useLocale, useSettings } from '../../hooks/useStores';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { PickerRow } from '../common/PickerRow';
+import { Section } from '../common/Section';
+import { SwitchRow } from '../common/SwitchRow';
+
+const APPEARANCE_ICONS = {
+  system: 'contrast-outline',
+  light: 'sunny-outline',
+  dark: 'moon-outline',
+} as const;
+
+export function GeneralSection() {
+  const { t } = useLocale();
+  const selectedAppearance = useSettings((settings) => settings.appearance);
+  const areHapticsOn = useSettings((settings) => settings.hapticsOn);
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <Section title={t('settings.general')}>
+      <LanguageRow />
+      <PickerRow
+        icon={APPEARANCE_ICONS[selectedAppearance]}
+        label={t('settings.appearance')}
+        values={APPEARANCES}
+        selectedValue={selectedAppearance}
+        getLabel={(appearance) => t(`settings.appearances.${appearance}`)}
+        getIcon={(appearance) => APPEARANCE_ICONS[appearance]}
+        onChange={(appearance) => updateSettings({ appearance })}
+      />
+      <SwitchRow
+        icon="radio-outline"
+        label={t('settings.haptics')}
+        isOn={areHapticsOn}
+        onChange={(hapticsOn) => updateSettings({ hapticsOn })}
+      />
+    </Section>
+  );
+}

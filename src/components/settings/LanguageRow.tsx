@@ -1,0 +1,22 @@
+import { useState } from 'react';
+
+import { LanguageSheet } from './LanguageSheet';
+import { useLocale } from '../../hooks/useStores';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
+import { Row } from '../common/Row';
+
+export function LanguageRow() {
+  const { t, language } = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Row
+        icon="language-outline"
+        label={t('settings.language')}
+        value={LANGUAGE_NAMES[language]}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <LanguageSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { useCallback } from 'react';
+
+import { useRecords } from './useRecords';
+import { useTimedValue } from './useTick';
+import { type Achievement, listAchievements } from '../domain/achievements';
+import { MINUTE_MS } from '../domain/time/localTime';
+import { visitStreak } from '../stores/achievementStore';
+
+export function useAchievements(): Achievement[] {
+  const tables = useRecords((data) => data.active);
+  const visitDayCount = useRecords((data) => visitStreak.read(data)?.dayCount ?? 0);
+
+  // A count-up can gain a day at any minute.
+  const computeAchievements = useCallback(
+    (nowMs: number, timeZone: string) => ({
+      achievements: listAchievements({ tables, visitDayCount, nowMs, timeZone }),
+      endMs: nowMs + MINUTE_MS,
+    }),
+    [tables, visitDayCount],
+  );
+  return useTimedValue(computeAchievements).achievements;
+}

@@ -1,5 +1,16 @@
+import { onRequest } from 'firebase-functions/https';
+
+import { serveLegalPage } from './legalPage';
+import { submitIssueReport } from './submitIssueReport';
+import { issueReportSchema } from '../../../src/domain/issueReport';
+import { createPublicCallable } from '../common/callable';
 import type { FunctionDependencies } from '../common/dependencies';
 
-export function createSupportFunctions(_dependencies: FunctionDependencies) {
-  return {};
+export function createSupportFunctions(dependencies: FunctionDependencies) {
+  return {
+    submitIssueReport: createPublicCallable(dependencies, issueReportSchema, (report, caller) =>
+      submitIssueReport(dependencies, report, caller),
+    ),
+    legalPage: onRequest(serveLegalPage),
+  };
 }

@@ -2,7 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
 import { privacyBlockedPermissions, privacyPlugins } from './privacy';
+import { remindersAndroidPermissions, remindersPlugins } from './reminders';
 import { getLinkConfig } from './sharing';
+import { widgetEntitlements, widgetInfoPlist, widgetPlugins } from './widgets';
 import { PALETTES } from '../src/theme/tokens';
 
 const APP_ID = 'com.yonday.app';
@@ -18,7 +20,14 @@ export function createAppConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: APP_ID, supportsTablet: true, ...links.ios },
+    ios: {
+      bundleIdentifier: APP_ID,
+      appleTeamId: process.env.APPLE_TEAM_ID,
+      supportsTablet: true,
+      entitlements: widgetEntitlements,
+      infoPlist: widgetInfoPlist,
+      ...links.ios,
+    },
     android: {
       package: APP_ID,
       // A device backup would restore the database without its key.
@@ -28,6 +37,7 @@ export function createAppConfig(): ExpoConfig {
         backgroundImage: './assets/adaptive-background.png',
         monochromeImage: './assets/adaptive-monochrome.png',
       },
+      permissions: remindersAndroidPermissions,
       blockedPermissions: [...privacyBlockedPermissions],
       ...links.android,
     },
@@ -46,7 +56,10 @@ export function createAppConfig(): ExpoConfig {
           dark: { backgroundColor: PALETTES.dark.background },
         },
       ],
+      'expo-web-browser',
       ...privacyPlugins,
+      ...remindersPlugins,
+      ...widgetPlugins,
     ],
   };
 }

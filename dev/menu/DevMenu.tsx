@@ -13,11 +13,9 @@ import { PALETTES, WHITE } from '../../src/theme/tokens';
 import { loadSampleEvents } from '../sampleEvents';
 import { AccountControls } from './AccountControls';
 import { BillingControls } from './BillingControls';
-import { DataControls } from './DataControls';
 import { DeviceControls } from './DeviceControls';
 import { PrivacyControls } from './PrivacyControls';
 import { RemindersControls } from './RemindersControls';
-import { SharingControls } from './SharingControls';
 import { SyncControls } from './SyncControls';
 import { WidgetsControls } from './WidgetsControls';
 
@@ -30,15 +28,13 @@ export function DevMenu() {
     runAction(() => loadEvents().then(() => setIsOpen(false)));
 
   const loadGeneratedEvents = () =>
-    stores.records
-      .getState()
-      .save(
-        generateEvents(1000, stores.clock.getNowMs()).map(({ id, ...content }) => ({
-          type: 'event',
-          id,
-          content,
-        })),
-      );
+    stores.records.getState().save(
+      generateEvents(1000, stores.clock.getNowMs()).map(({ id, ...content }) => ({
+        type: 'event',
+        id,
+        content,
+      })),
+    );
 
   return (
     <>
@@ -67,9 +63,7 @@ export function DevMenu() {
           <BillingControls />
           <RemindersControls />
           <PrivacyControls />
-          <SharingControls />
           <WidgetsControls />
-          <DataControls />
         </Sheet>
       )}
     </>

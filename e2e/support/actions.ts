@@ -22,6 +22,8 @@ export async function navigate<Name extends keyof RootParams>(
 export async function loadSampleEvents(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await yonday.loadSampleEvents();
+    await yonday.stores.achievements.getState().checkProgress();
+    yonday.stores.achievements.setState({ celebrationQueue: [] });
   });
 }
 

@@ -16,24 +16,29 @@ interface SwitchRowProps extends Pick<
 
 const THUMB_TRAVEL = 20;
 
-/** The whole row is the switch, so it is one target and one stop for a screen reader. */
-export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+/** Decorative: the control that contains it has the role and the state. */
+export function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const styles = useStyles();
   const travel = useLocale().isRightToLeft ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? travel : 0, { duration: durations.fast }) }],
   }));
   return (
+    <View style={[styles.track, isOn && styles.trackOn]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+}
+
+/** The whole row is the switch, so it is one target and one stop for a screen reader. */
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  return (
     <Row
       {...rowProps}
       role="switch"
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      trailing={
-        <View style={[styles.track, isOn && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={isOn} />}
     />
   );
 }

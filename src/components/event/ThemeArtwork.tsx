@@ -7,6 +7,7 @@ import { useLocale } from '../../hooks/useStores';
 import { renderSvg } from '../../theme/artwork';
 import type { EventLook } from '../../theme/eventLook';
 import type { ArtworkFrame } from '../../theme/EventTheme';
+import { ThemeMotion } from '../themes/ThemeMotion';
 
 export interface ThemeArtworkProps extends Pick<ArtworkFrame, 'layout' | 'bottomInset'> {
   theme: EventLook['theme'];
@@ -37,6 +38,7 @@ export const ThemeArtwork = memo(function ThemeArtwork({
       ]}
     >
       {xml && <SvgXml xml={xml} width="100%" height="100%" />}
+      {size && <ThemeMotion theme={theme} frame={{ ...size, layout, bottomInset }} />}
     </View>
   );
 });

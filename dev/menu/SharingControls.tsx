@@ -1,3 +1,0 @@
-export function SharingControls() {
-  return null;
-}

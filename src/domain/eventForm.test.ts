@@ -1,0 +1,42 @@
+import { getChangedFields, getEventFormErrors, toEventContent, toEventForm } from './eventForm';
+import { buildEvent } from '../../tests/support/testStores';
+
+const ZONE = 'Europe/Berlin';
+
+function editEvent(original, changes) {
+  return toEventContent({ ...toEventForm(original, [], ZONE), ...changes }, original, ZONE);
+}
+
+test('an edit of the title keeps an instant in the second half of an overlap', () => {
+  const original = buildEvent({ targetAt: '2027-10-31T01:30:15.000Z' });
+
+  expect(getChangedFields(editEvent(original, { title: 'Flight' }), original)).toEqual({
+    title: 'Flight',
+  });
+});
+
+test('a change of time zone keeps the local time', () => {
+  expect(editEvent(buildEvent(), { timeZone: 'Asia/Tokyo' }).targetAt).toBe(
+    '2027-01-22T09:00:00.000Z',
+  );
+});
+
+test('an all-day event is stored as the start of its date', () => {
+  expect(editEvent(buildEvent(), { allDay: true }).targetAt).toBe('2027-01-21T23:00:00.000Z');
+});
+
+test('an edit of the title keeps a time zone that this phone lacks', () => {
+  expect(editEvent(buildEvent({ timeZone: 'Mars/Olympus' }), { title: 'Landing' }).timeZone).toBe(
+    'Mars/Olympus',
+  );
+});
+
+test.each([
+  [{ title: '  ' }, { title: 'titleMissing' }],
+  [{ title: 'x'.repeat(81) }, { title: 'tooLong' }],
+  [{ title: '🎂'.repeat(80) }, {}],
+  [{ notes: 'x'.repeat(1001) }, { notes: 'tooLong' }],
+  [{ startDate: '2027-01-23' }, { startDate: 'startNotBefore' }],
+])('form errors, case %#', (changes, expected) => {
+  expect(getEventFormErrors(editEvent(buildEvent(), changes))).toEqual(expected);
+});

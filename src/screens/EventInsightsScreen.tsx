@@ -1,3 +1,33 @@
-export function EventInsightsScreen() {
-  return null;
+import { Screen } from '../components/common/Screen';
+import { EventCard } from '../components/event/EventCard';
+import { EventGate } from '../components/event/EventGate';
+import { EventInsightSections } from '../components/insights/EventInsightSections';
+import { LockedInsights } from '../components/insights/LockedInsights';
+import { useHasInsights } from '../hooks/useInsights';
+import { useLocale } from '../hooks/useStores';
+import type { ScreenProps } from '../navigation/routes';
+
+export function EventInsightsScreen({ route }: ScreenProps<'EventInsights'>) {
+  const { t } = useLocale();
+  const hasInsights = useHasInsights();
+  return (
+    <EventGate eventId={route.params.eventId}>
+      {(event) => (
+        <Screen title={t('tabs.Insights')}>
+          <EventCard event={event} />
+          {hasInsights ? (
+            <EventInsightSections event={event} />
+          ) : (
+            <LockedInsights
+              message={t('insights.lockedEventMessage')}
+              charts={[
+                { title: t('insights.milestones'), outline: 'bars' },
+                { title: t('insights.streaks'), outline: 'columns' },
+              ]}
+            />
+          )}
+        </Screen>
+      )}
+    </EventGate>
+  );
 }

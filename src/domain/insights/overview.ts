@@ -16,22 +16,13 @@ export type InsightTables = Pick<RecordTables, 'event' | 'reset'>;
 export interface InsightContext {
   nowMs: number;
   deviceTimeZone: string;
-  /** 1 (Monday) to 7. */
-  firstWeekday: number;
-}
-
-export interface DensityDay {
-  dayMs: number;
-  isPast: boolean;
-  /** Empty for a past day. */
-  events: EventRecord[];
 }
 
 export interface Overview {
   /** From the current month. Each occurrence of a repeat counts. */
   months: { monthMs: number; count: number }[];
-  /** From the current week. */
-  weeks: { weekMs: number; count: number; days: DensityDay[] }[];
+  /** From the current week, whose past days are null. */
+  weeks: { weekMs: number; count: number; dayCounts: (number | null)[] }[];
   /** Occurrences in UPCOMING_DAY_COUNT days from today. */
   upcomingCount: number;
   /** Longest first, by each event's best streak. */
@@ -84,8 +75,8 @@ function countCategories(events: EventRecord[]): Overview['categories'] {
     .sort((first, second) => second.count - first.count);
 }
 
-/** Archived events are excluded. */
-export function getOverview(tables: InsightTables, context: InsightContext): Overview {
+/** Archived events are excluded. `firstWeekday` is 1 (Monday) to 7. */
+export function getOverview(tables: InsightTables, context: InsightContext & { firstWeekday: number }): Overview {
   const { nowMs, deviceTimeZone, firstWeekday } = context;
   const events = listUnarchivedEvents(tables);
   const todayMs = getLocalDayMs(nowMs, deviceTimeZone);
@@ -93,18 +84,16 @@ export function getOverview(tables: InsightTables, context: InsightContext): Ove
   const firstWeekMs = addLocalDays(todayMs, -((getWeekday(todayMs) - firstWeekday + 7) % 7));
   const endMs = addLocalMonths(firstMonthMs, MONTH_COUNT);
 
-  const eventsByDay = new Map<number, EventRecord[]>();
+  const countsByDay = new Map<number, number>();
   for (const event of events) {
     for (const dayMs of listOccurrenceDays(event, firstMonthMs, endMs, deviceTimeZone)) {
-      const dayEvents = eventsByDay.get(dayMs) ?? [];
-      dayEvents.push(event);
-      eventsByDay.set(dayMs, dayEvents);
+      countsByDay.set(dayMs, (countsByDay.get(dayMs) ?? 0) + 1);
     }
   }
   const countOccurrences = (startDayMs: number, endDayMs: number) =>
-    [...eventsByDay]
+    [...countsByDay]
       .filter(([dayMs]) => dayMs >= startDayMs && dayMs < endDayMs)
-      .reduce((sum, [, dayEvents]) => sum + dayEvents.length, 0);
+      .reduce((sum, [, count]) => sum + count, 0);
 
   const months = Array.from({ length: MONTH_COUNT }, (_, index) => {
     const monthMs = addLocalMonths(firstMonthMs, index);
@@ -112,12 +101,12 @@ export function getOverview(tables: InsightTables, context: InsightContext): Ove
   });
   const weeks = Array.from({ length: DENSITY_WEEK_COUNT }, (_, weekIndex) => {
     const weekMs = addLocalDays(firstWeekMs, 7 * weekIndex);
-    const days = Array.from({ length: 7 }, (_day, dayIndex) => {
+    const dayCounts = Array.from({ length: 7 }, (_day, dayIndex) => {
       const dayMs = addLocalDays(weekMs, dayIndex);
-      const isPast = dayMs < todayMs;
-      return { dayMs, isPast, events: isPast ? [] : (eventsByDay.get(dayMs) ?? []) };
+      return dayMs < todayMs ? null : (countsByDay.get(dayMs) ?? 0);
     });
-    return { weekMs, days, count: days.reduce((sum, day) => sum + day.events.length, 0) };
+    const count = countOccurrences(Math.max(weekMs, todayMs), addLocalDays(weekMs, 7));
+    return { weekMs, count, dayCounts };
   });
   return {
     months,
@@ -128,8 +117,8 @@ export function getOverview(tables: InsightTables, context: InsightContext): Ove
   };
 }
 
-/** The index of the first item with the highest count. */
-export function findPeakIndex(items: { count: number }[]): number {
-  const counts = items.map(({ count }) => count);
-  return counts.indexOf(Math.max(...counts));
+/** The first item with the highest count, or undefined if every count is 0. */
+export function findPeak<Item extends { count: number }>(items: Item[]): Item | undefined {
+  const maxCount = Math.max(1, ...items.map(({ count }) => count));
+  return items.find(({ count }) => count === maxCount);
 }

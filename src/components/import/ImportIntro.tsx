@@ -1,0 +1,17 @@
+import { useLocale } from '../../hooks/useStores';
+import { EmptyState } from '../common/EmptyState';
+import { Row } from '../common/Row';
+import { Section } from '../common/Section';
+
+export function ImportIntro() {
+  const { t } = useLocale();
+  return (
+    <EmptyState landscapeId="ocean" icon="download-outline" title={t('import.introTitle')} message={t('import.introMessage')}>
+      <Section>
+        <Row icon="calendar-outline" label={t('import.calendarFile')} description={t('import.calendarHint')} />
+        <Row icon="grid-outline" label={t('import.spreadsheetFile')} description={t('import.spreadsheetHint')} />
+        <Row icon="archive-outline" label={t('backup.file')} description={t('import.backupHint')} />
+      </Section>
+    </EmptyState>
+  );
+}

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useAction } from './useAction';
+import { useStores } from './useStores';
 import { BACKUP_EXTENSION } from '../domain/backup/backupFormat';
 import {
   type DateOrder,
@@ -11,8 +13,6 @@ import {
 import { findAmbiguousRow } from '../domain/import/parseImportFile';
 import type { PickedFile } from '../services/filePicker/FilePicker';
 import { importDrafts, previewImport } from '../stores/transfer/importActions';
-import { useAction } from './useAction';
-import { useStores } from './useStores';
 
 export interface ImportPreviewState extends ImportResult {
   step: 'preview';
@@ -79,7 +79,9 @@ export function useImport() {
 
     chooseDateOrder: (preview: ImportPreviewState, dateOrder: DateOrder) =>
       runAction(async () => {
-        const result = await trackProgress(() => previewImport(stores, preview.file, dateOrder, setProgress));
+        const result = await trackProgress(() =>
+          previewImport(stores, preview.file, dateOrder, setProgress),
+        );
         setState({ ...preview, ...result, dateOrder });
       }),
 

@@ -20,18 +20,32 @@ export function BackupScreen() {
   const pickAction = useAction('import.errors.unreadable');
   const [backupFile, setBackupFile] = useState<PickedFile | null>(null);
 
-  const shareExport = (createFile: typeof createIcsFile) => exportAction.runAction(() => fileSharing.shareFile(createFile(stores)));
+  const shareExport = (createFile: typeof createIcsFile) =>
+    exportAction.runAction(() => fileSharing.shareFile(createFile(stores)));
 
   return (
     <Screen title={t('backup.title')}>
       <BackupCard eventCount={eventCount} />
       <Section>
-        <Row icon="folder-open-outline" label={t('backup.restore')} description={t('backup.restoreHint')} onPress={() => pickAction.runAction(() => filePicker.pickFile().then(setBackupFile))} />
+        <Row
+          icon="folder-open-outline"
+          label={t('backup.restore')}
+          description={t('backup.restoreHint')}
+          onPress={() => pickAction.runAction(() => filePicker.pickFile().then(setBackupFile))}
+        />
       </Section>
       {eventCount > 0 && (
         <Section title={t('backup.exportSection')}>
-          <Row icon="calendar-outline" label={t('import.calendarFile')} onPress={() => shareExport(createIcsFile)} />
-          <Row icon="grid-outline" label={t('import.spreadsheetFile')} onPress={() => shareExport(createCsvFile)} />
+          <Row
+            icon="calendar-outline"
+            label={t('import.calendarFile')}
+            onPress={() => shareExport(createIcsFile)}
+          />
+          <Row
+            icon="grid-outline"
+            label={t('import.spreadsheetFile')}
+            onPress={() => shareExport(createCsvFile)}
+          />
         </Section>
       )}
       {backupFile && <RestoreSheet file={backupFile} onClose={() => setBackupFile(null)} />}

@@ -1,7 +1,7 @@
 import { Screen } from '../components/common/Screen';
-import { EventCard } from '../components/event/EventCard';
 import { EventGate } from '../components/event/EventGate';
 import { EventInsightSections } from '../components/insights/EventInsightSections';
+import { InsightEventCard } from '../components/insights/InsightEventCard';
 import { LockedInsights } from '../components/insights/LockedInsights';
 import { useHasInsights } from '../hooks/useInsights';
 import { useLocale } from '../hooks/useStores';
@@ -14,7 +14,7 @@ export function EventInsightsScreen({ route }: ScreenProps<'EventInsights'>) {
     <EventGate eventId={route.params.eventId}>
       {(event) => (
         <Screen title={t('tabs.Insights')}>
-          <EventCard event={event} />
+          <InsightEventCard event={event} />
           {hasInsights ? (
             <EventInsightSections event={event} />
           ) : (

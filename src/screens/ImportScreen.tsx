@@ -14,7 +14,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { t } = useLocale();
   const { state, progress, reset, chooseFile, chooseDateOrder, saveDrafts } = useImport();
   const title = t('import.title');
-  const chooseButton = <Button label={t('import.chooseFile')} icon="folder-open-outline" onPress={chooseFile} />;
+  const chooseButton = (
+    <Button label={t('import.chooseFile')} icon="folder-open-outline" onPress={chooseFile} />
+  );
 
   switch (state.step) {
     case 'intro':
@@ -28,7 +30,12 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     case 'reading':
       return (
         <Screen title={title}>
-          <EmptyState landscapeId="ocean" icon="document-text-outline" title={t('import.reading')} message={state.fileName}>
+          <EmptyState
+            landscapeId="ocean"
+            icon="document-text-outline"
+            title={t('import.reading')}
+            message={state.fileName}
+          >
             <TaskProgress label={t('import.reading')} fraction={progress ?? 1} />
           </EmptyState>
         </Screen>
@@ -36,17 +43,40 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     case 'failed':
       return (
         <Screen title={title} footer={chooseButton}>
-          <EmptyState landscapeId="dune" icon="document-outline" title={t('import.failedTitle')} message={t(`import.errors.${state.code}`, { size: MAX_IMPORT_MEGABYTES })} />
+          <EmptyState
+            landscapeId="dune"
+            icon="document-outline"
+            title={t('import.failedTitle')}
+            message={t(`import.errors.${state.code}`, { size: MAX_IMPORT_MEGABYTES })}
+          />
         </Screen>
       );
     case 'preview':
       return (
-        <ImportPreview preview={state} progress={progress} onChooseFile={chooseFile} onChooseDateOrder={(order) => chooseDateOrder(state, order)} onImport={saveDrafts} />
+        <ImportPreview
+          preview={state}
+          progress={progress}
+          onChooseFile={chooseFile}
+          onChooseDateOrder={(order) => chooseDateOrder(state, order)}
+          onImport={saveDrafts}
+        />
       );
     case 'done':
       return (
-        <Screen title={title} footer={<Button label={t('import.seeEvents')} onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />}>
-          <EmptyState icon="checkmark" title={t('import.done', { count: state.eventCount })} message={t('import.doneMessage')} />
+        <Screen
+          title={title}
+          footer={
+            <Button
+              label={t('import.seeEvents')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+            />
+          }
+        >
+          <EmptyState
+            icon="checkmark"
+            title={t('import.done', { count: state.eventCount })}
+            message={t('import.doneMessage')}
+          />
         </Screen>
       );
   }

@@ -19,8 +19,16 @@ function OverviewCharts() {
   return (
     <>
       <View style={styles.tiles}>
-        <StatTile figure={formatNumber(longestDays)} unit={t('counter.unit.days', { count: longestDays })} label={t('insights.longestCountUp')} />
-        <StatTile figure={formatNumber(upcomingCount)} unit={t('insights.eventUnit', { count: upcomingCount })} label={t('insights.upcoming', { days: UPCOMING_DAY_COUNT })} />
+        <StatTile
+          figure={formatNumber(longestDays)}
+          unit={t('counter.unit.days', { count: longestDays })}
+          label={t('insights.longestCountUp')}
+        />
+        <StatTile
+          figure={formatNumber(upcomingCount)}
+          unit={t('insights.eventUnit', { count: upcomingCount })}
+          label={t('insights.upcoming', { days: UPCOMING_DAY_COUNT })}
+        />
       </View>
       <MonthsCard months={months} />
       <DensityCard weeks={weeks} />

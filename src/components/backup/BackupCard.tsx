@@ -27,7 +27,9 @@ export function BackupCard({ eventCount }: { eventCount: number }) {
   const [progress, setProgress] = useState(0);
   const [missingPhotoCount, setMissingPhotoCount] = useState(0);
   const hasSealedCapsule = useRecords(({ active }) =>
-    [...active.capsule.values()].some((capsule) => isSealedCapsule(capsule) && active.event.has(capsule.eventId)),
+    [...active.capsule.values()].some(
+      (capsule) => isSealedCapsule(capsule) && active.event.has(capsule.eventId),
+    ),
   );
 
   async function shareBackup() {
@@ -49,7 +51,9 @@ export function BackupCard({ eventCount }: { eventCount: number }) {
         <AppText role="heading" variant="headline" isCentered style={styles.title}>
           {eventCount > 0 ? t('insights.eventCount', { count: eventCount }) : t('backup.file')}
         </AppText>
-        <AppText variant="label" tone="textSecondary" isCentered>{t(eventCount > 0 ? 'backup.description' : 'backup.empty')}</AppText>
+        <AppText variant="label" tone="textSecondary" isCentered>
+          {t(eventCount > 0 ? 'backup.description' : 'backup.empty')}
+        </AppText>
       </View>
       {hasSealedCapsule && (
         <Row
@@ -65,8 +69,19 @@ export function BackupCard({ eventCount }: { eventCount: number }) {
       {eventCount > 0 && (
         <SectionBlock>
           <Banner icon="lock-open-outline" message={t('backup.notEncrypted')} />
-          {missingPhotoCount > 0 && <Banner icon="image-outline" isWarning message={t('backup.photosMissing', { count: missingPhotoCount })} />}
-          <Button label={t('backup.create')} icon="share-outline" isLoading={isRunning} onPress={() => runAction(shareBackup)} />
+          {missingPhotoCount > 0 && (
+            <Banner
+              icon="image-outline"
+              isWarning
+              message={t('backup.photosMissing', { count: missingPhotoCount })}
+            />
+          )}
+          <Button
+            label={t('backup.create')}
+            icon="share-outline"
+            isLoading={isRunning}
+            onPress={() => runAction(shareBackup)}
+          />
           {isRunning && <TaskProgress label={t('backup.create')} fraction={progress} />}
         </SectionBlock>
       )}

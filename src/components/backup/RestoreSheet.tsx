@@ -35,7 +35,9 @@ function RestoreConfirmation({ backup, onRestored }: { backup: ParsedBackup; onR
   const { runAction, isRunning } = useAction();
   const [progress, setProgress] = useState(0);
   const [eventActions] = useState(() =>
-    backup.records.filter(({ type }) => type === 'event').map((record) => getRestoreAction(stores.records.getState(), record)),
+    backup.records
+      .filter(({ type }) => type === 'event')
+      .map((record) => getRestoreAction(stores.records.getState(), record)),
   );
   const date = formatDate(toLocalMs(Date.parse(backup.createdAt), timeZone), 'long');
 
@@ -43,12 +45,27 @@ function RestoreConfirmation({ backup, onRestored }: { backup: ParsedBackup; onR
     <>
       <Section title={t('backup.madeOn', { date })} footnote={t('backup.restoreHint')}>
         {ACTION_ROWS.map(({ action, icon }) => (
-          <Row key={action} icon={icon} label={t(`backup.actions.${action}`)} value={formatNumber(eventActions.filter((other) => other === action).length)} />
+          <Row
+            key={action}
+            icon={icon}
+            label={t(`backup.actions.${action}`)}
+            value={formatNumber(eventActions.filter((other) => other === action).length)}
+          />
         ))}
       </Section>
-      {backup.damagedCount > 0 && <Banner icon="warning-outline" isWarning message={t('backup.damagedItems', { count: backup.damagedCount })} />}
+      {backup.damagedCount > 0 && (
+        <Banner
+          icon="warning-outline"
+          isWarning
+          message={t('backup.damagedItems', { count: backup.damagedCount })}
+        />
+      )}
       {isRunning && <TaskProgress label={t('import.saving')} fraction={progress} />}
-      <Button label={t('backup.confirmRestore')} isLoading={isRunning} onPress={() => runAction(() => restoreBackup(stores, backup, setProgress).then(onRestored))} />
+      <Button
+        label={t('backup.confirmRestore')}
+        isLoading={isRunning}
+        onPress={() => runAction(() => restoreBackup(stores, backup, setProgress).then(onRestored))}
+      />
     </>
   );
 }
@@ -66,7 +83,9 @@ export function RestoreSheet({ file, onClose }: { file: PickedFile; onClose(): v
   useEffect(() => {
     readBackupFile(file, setProgress).then(setBackup, (error) => {
       diagnostics.getState().logError('backup.read', error);
-      setErrorKey(error instanceof BackupError ? `backup.errors.${error.code}` : 'import.errors.unreadable');
+      setErrorKey(
+        error instanceof BackupError ? `backup.errors.${error.code}` : 'import.errors.unreadable',
+      );
     });
   }, [file, diagnostics]);
 
@@ -79,10 +98,19 @@ export function RestoreSheet({ file, onClose }: { file: PickedFile; onClose(): v
   return (
     <Sheet title={t('backup.restore')} onClose={onClose}>
       {backup && <RestoreConfirmation backup={backup} onRestored={showRestoredEvents} />}
-      {errorKey && <EmptyState landscapeId="dune" icon="document-outline" title={t('import.failedTitle')} message={t(errorKey, { size: MAX_BACKUP_MEGABYTES })} />}
+      {errorKey && (
+        <EmptyState
+          landscapeId="dune"
+          icon="document-outline"
+          title={t('import.failedTitle')}
+          message={t(errorKey, { size: MAX_BACKUP_MEGABYTES })}
+        />
+      )}
       {!backup && !errorKey && (
         <>
-          <AppText tone="textSecondary" isCentered>{t('import.reading')}</AppText>
+          <AppText tone="textSecondary" isCentered>
+            {t('import.reading')}
+          </AppText>
           <TaskProgress label={t('import.reading')} fraction={progress} />
         </>
       )}

@@ -21,18 +21,30 @@ export function DateOrderQuestion({ example, selectedOrder, onSelect }: DateOrde
 
   function formatReading(order: DateOrder): string {
     const date = parseCsvDate(example, order);
-    return date ? formatDate(Date.UTC(UNKNOWN_YEAR, date.month - 1, date.day), 'dayMonth') : example;
+    return date
+      ? formatDate(Date.UTC(UNKNOWN_YEAR, date.month - 1, date.day), 'dayMonth')
+      : example;
   }
 
   return (
     <Surface>
-      <AppText role="heading" variant="headline">{t('import.dateOrderQuestion', { example })}</AppText>
+      <AppText role="heading" variant="headline">
+        {t('import.dateOrderQuestion', { example })}
+      </AppText>
       <ChipGroup>
         {DATE_ORDERS.map((order) => (
-          <Chip key={order} role="radio" label={formatReading(order)} isSelected={order === selectedOrder} onPress={() => onSelect(order)} />
+          <Chip
+            key={order}
+            role="radio"
+            label={formatReading(order)}
+            isSelected={order === selectedOrder}
+            onPress={() => onSelect(order)}
+          />
         ))}
       </ChipGroup>
-      <AppText variant="caption" tone="textSecondary">{t('import.dateOrderHint')}</AppText>
+      <AppText variant="caption" tone="textSecondary">
+        {t('import.dateOrderHint')}
+      </AppText>
     </Surface>
   );
 }

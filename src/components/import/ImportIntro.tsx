@@ -6,10 +6,23 @@ import { Section } from '../common/Section';
 export function ImportIntro() {
   const { t } = useLocale();
   return (
-    <EmptyState landscapeId="ocean" icon="download-outline" title={t('import.introTitle')} message={t('import.introMessage')}>
+    <EmptyState
+      landscapeId="ocean"
+      icon="download-outline"
+      title={t('import.introTitle')}
+      message={t('import.introMessage')}
+    >
       <Section>
-        <Row icon="calendar-outline" label={t('import.calendarFile')} description={t('import.calendarHint')} />
-        <Row icon="grid-outline" label={t('import.spreadsheetFile')} description={t('import.spreadsheetHint')} />
+        <Row
+          icon="calendar-outline"
+          label={t('import.calendarFile')}
+          description={t('import.calendarHint')}
+        />
+        <Row
+          icon="grid-outline"
+          label={t('import.spreadsheetFile')}
+          description={t('import.spreadsheetHint')}
+        />
         <Row icon="archive-outline" label={t('backup.file')} description={t('import.backupHint')} />
       </Section>
     </EmptyState>

@@ -1,6 +1,9 @@
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { DateOrderQuestion } from './DateOrderQuestion';
+import { DraftRow, SkippedRowItem } from './PreviewRows';
+import { TaskProgress } from './TaskProgress';
 import type { DateOrder, ImportDraft, ImportRow } from '../../domain/import/importTypes';
 import type { ImportPreviewState } from '../../hooks/useImport';
 import { useLocale } from '../../hooks/useStores';
@@ -11,9 +14,6 @@ import { Button } from '../common/Button';
 import { columnStyles, Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Touchable } from '../common/Touchable';
-import { DateOrderQuestion } from './DateOrderQuestion';
-import { DraftRow, SkippedRowItem } from './PreviewRows';
-import { TaskProgress } from './TaskProgress';
 
 const TABS = ['drafts', 'skipped'] as const;
 
@@ -38,7 +38,13 @@ function useDeselectedLines() {
   return { deselectedLines, setDeselectedLines, toggleLine };
 }
 
-export function ImportPreview({ preview, progress, onChooseFile, onChooseDateOrder, onImport }: ImportPreviewProps) {
+export function ImportPreview({
+  preview,
+  progress,
+  onChooseFile,
+  onChooseDateOrder,
+  onImport,
+}: ImportPreviewProps) {
   const { t } = useLocale();
   const { file, drafts, skippedRows, ambiguousDate, dateOrder } = preview;
   const { deselectedLines, setDeselectedLines, toggleLine } = useDeselectedLines();
@@ -61,15 +67,38 @@ export function ImportPreview({ preview, progress, onChooseFile, onChooseDateOrd
         ) : (
           <Banner icon="alert-circle-outline" isWarning message={t('import.errors.noEvents')} />
         ))}
-      {ambiguousDate && <DateOrderQuestion example={ambiguousDate} selectedOrder={dateOrder} onSelect={onChooseDateOrder} />}
+      {ambiguousDate && (
+        <DateOrderQuestion
+          example={ambiguousDate}
+          selectedOrder={dateOrder}
+          onSelect={onChooseDateOrder}
+        />
+      )}
       {tabs.length > 1 && (
-        <SegmentedControl label={file.name} values={TABS} selectedValue={tab} getLabel={(name) => t(`import.tabs.${name}`, { total: rowsByTab[name].length })} onChange={setChosenTab} />
+        <SegmentedControl
+          label={file.name}
+          values={TABS}
+          selectedValue={tab}
+          getLabel={(name) => t(`import.tabs.${name}`, { total: rowsByTab[name].length })}
+          onChange={setChosenTab}
+        />
       )}
       <View style={styles.fileLine}>
-        <AppText variant="label" tone="textSecondary" numberOfLines={1} style={styles.fileName}>{file.name}</AppText>
+        <AppText variant="label" tone="textSecondary" numberOfLines={1} style={styles.fileName}>
+          {file.name}
+        </AppText>
         {tab === 'drafts' && (
-          <Touchable label={selectionLabel} onPress={() => setDeselectedLines(new Set(isAllSelected ? drafts.map(({ lineNumber }) => lineNumber) : []))}>
-            <AppText variant="labelStrong" tone="accent">{selectionLabel}</AppText>
+          <Touchable
+            label={selectionLabel}
+            onPress={() =>
+              setDeselectedLines(
+                new Set(isAllSelected ? drafts.map(({ lineNumber }) => lineNumber) : []),
+              )
+            }
+          >
+            <AppText variant="labelStrong" tone="accent">
+              {selectionLabel}
+            </AppText>
           </Touchable>
         )}
       </View>
@@ -98,7 +127,15 @@ export function ImportPreview({ preview, progress, onChooseFile, onChooseDateOrd
         ListHeaderComponent={header}
         contentContainerStyle={[columnStyles.column, styles.list]}
         renderItem={({ item }) =>
-          'reason' in item ? <SkippedRowItem row={item} /> : <DraftRow draft={item} isSelected={!deselectedLines.has(item.lineNumber)} onToggle={toggleLine} />
+          'reason' in item ? (
+            <SkippedRowItem row={item} />
+          ) : (
+            <DraftRow
+              draft={item}
+              isSelected={!deselectedLines.has(item.lineNumber)}
+              onToggle={toggleLine}
+            />
+          )
         }
       />
     </Screen>
@@ -108,7 +145,15 @@ export function ImportPreview({ preview, progress, onChooseFile, onChooseDateOrd
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   header: { gap: spacing.md, marginBottom: -spacing.sm },
-  fileLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md, minHeight: 44, marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
+  fileLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    minHeight: 44,
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
   fileName: { flexShrink: 1 },
   footer: { gap: spacing.md },
 });

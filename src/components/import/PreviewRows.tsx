@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { Checkmark } from './Checkmark';
 import type { ImportDraft, SkippedRow } from '../../domain/import/importTypes';
 import { getDraftEmoji } from '../../domain/import/planImport';
 import { getOccurrence } from '../../domain/occurrences';
@@ -11,7 +12,6 @@ import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
-import { Checkmark } from './Checkmark';
 
 interface DraftRowProps {
   draft: ImportDraft;
@@ -24,12 +24,19 @@ export const DraftRow = memo(function DraftRow({ draft, isSelected, onToggle }: 
   const locale = useLocale();
   const { t } = locale;
   const deviceTimeZone = useDevice((device) => device.timeZone);
-  const date = formatOccurrence(locale, getOccurrence({ ...draft, mode: 'auto' }, 0, deviceTimeZone), {
-    allDay: draft.allDay,
-    dateStyle: draft.yearUnknown ? 'dayMonth' : 'medium',
-    deviceTimeZone,
-  });
-  const schedule = draft.repeat === 'none' ? date : t('event.dateWithDetail', { date, detail: t(`repeats.${draft.repeat}`) });
+  const date = formatOccurrence(
+    locale,
+    getOccurrence({ ...draft, mode: 'auto' }, 0, deviceTimeZone),
+    {
+      allDay: draft.allDay,
+      dateStyle: draft.yearUnknown ? 'dayMonth' : 'medium',
+      deviceTimeZone,
+    },
+  );
+  const schedule =
+    draft.repeat === 'none'
+      ? date
+      : t('event.dateWithDetail', { date, detail: t(`repeats.${draft.repeat}`) });
   const notices = draft.notices.map((notice) => t(`import.notices.${notice}`));
   const emoji = getDraftEmoji(draft);
 
@@ -37,23 +44,37 @@ export const DraftRow = memo(function DraftRow({ draft, isSelected, onToggle }: 
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      label={[draft.title, schedule, ...notices].reduce((first, second) => t('common.list', { first, second }))}
+      label={[draft.title, schedule, ...notices].reduce((first, second) =>
+        t('common.list', { first, second }),
+      )}
       onPress={() => onToggle(draft.lineNumber)}
       style={styles.row}
     >
       <Checkmark isChecked={isSelected} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>{draft.title}</AppText>
-        <AppText variant="label" tone="textSecondary">{schedule}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {draft.title}
+        </AppText>
+        <AppText variant="label" tone="textSecondary">
+          {schedule}
+        </AppText>
         {notices.map((notice) => (
           <View key={notice} style={styles.notice}>
             <Icon name="information-circle-outline" size={16} tone="accent" />
-            <AppText variant="caption" tone="accent" style={styles.noticeText}>{notice}</AppText>
+            <AppText variant="caption" tone="accent" style={styles.noticeText}>
+              {notice}
+            </AppText>
           </View>
         ))}
       </View>
-      {draft.reminderOffsets.length > 0 && <Icon name="notifications-outline" size={17} tone="textSecondary" />}
-      {emoji !== '' && <AppText maxFontSizeMultiplier={1} numberOfLines={1} style={styles.emoji}>{emoji}</AppText>}
+      {draft.reminderOffsets.length > 0 && (
+        <Icon name="notifications-outline" size={17} tone="textSecondary" />
+      )}
+      {emoji !== '' && (
+        <AppText maxFontSizeMultiplier={1} numberOfLines={1} style={styles.emoji}>
+          {emoji}
+        </AppText>
+      )}
     </Touchable>
   );
 });
@@ -64,18 +85,38 @@ export function SkippedRowItem({ row }: { row: SkippedRow }) {
   const line = t('import.line', { line: formatPlainNumber(row.lineNumber) });
   return (
     <View accessible style={styles.row}>
-      <Icon name={row.reason === 'duplicate' ? 'copy-outline' : 'remove-circle-outline'} size={24} tone="textSecondary" />
+      <Icon
+        name={row.reason === 'duplicate' ? 'copy-outline' : 'remove-circle-outline'}
+        size={24}
+        tone="textSecondary"
+      />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>{row.title || line}</AppText>
-        <AppText variant="label" tone="textSecondary">{t(`import.reasons.${row.reason}`, { value: row.value })}</AppText>
-        {row.title !== '' && <AppText variant="caption" tone="textSecondary">{line}</AppText>}
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {row.title || line}
+        </AppText>
+        <AppText variant="label" tone="textSecondary">
+          {t(`import.reasons.${row.reason}`, { value: row.value })}
+        </AppText>
+        {row.title !== '' && (
+          <AppText variant="caption" tone="textSecondary">
+            {line}
+          </AppText>
+        )}
       </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radii.group, backgroundColor: palette.surface },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.group,
+    backgroundColor: palette.surface,
+  },
   texts: { flex: 1, alignItems: 'flex-start' },
   notice: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs, maxWidth: '100%' },
   noticeText: { flexShrink: 1 },

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ColumnChart } from './ColumnChart';
+import { DensityGrid } from './DensityGrid';
+import { DonutChart } from './DonutChart';
+import { InsightCard } from './InsightCard';
 import { DENSITY_WEEK_COUNT } from '../../domain/insights/overview';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook, usePalette } from '../../hooks/useTheme';
@@ -10,21 +14,21 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { ProgressBar } from '../progress/ProgressBar';
-import { ColumnChart } from './ColumnChart';
-import { DensityGrid } from './DensityGrid';
-import { DonutChart } from './DonutChart';
-import { InsightCard } from './InsightCard';
 
 // These values only give each kind of chart a recognisable outline. No number is ever shown.
 const OUTLINE_COLUMNS = [3, 5, 2, 4, 7, 9, 6, 3, 4, 2, 3, 8];
 const OUTLINE_WEEKS = Array.from({ length: DENSITY_WEEK_COUNT }, (_week, weekIndex) =>
-  Array.from({ length: 7 }, (_day, dayIndex) => Math.max(0, ((weekIndex ** 2 + dayIndex * 7) % 11) - 7)),
+  Array.from({ length: 7 }, (_day, dayIndex) =>
+    Math.max(0, ((weekIndex ** 2 + dayIndex * 7) % 11) - 7),
+  ),
 );
-const OUTLINE_SLICES = (['birthday', 'travel', 'work', 'health'] as const).map((category, index) => ({
-  label: category,
-  value: 5 - index,
-  color: CATEGORY_COLORS[category],
-}));
+const OUTLINE_SLICES = (['birthday', 'travel', 'work', 'health'] as const).map(
+  (category, index) => ({
+    label: category,
+    value: 5 - index,
+    color: CATEGORY_COLORS[category],
+  }),
+);
 const OUTLINE_PERCENTS = [92, 64, 38];
 
 function BarsOutline() {
@@ -33,7 +37,13 @@ function BarsOutline() {
   return (
     <View style={styles.bars}>
       {OUTLINE_PERCENTS.map((percent) => (
-        <ProgressBar key={percent} percent={percent} color={palette.accent} trackColor={palette.surfaceMuted} height={12} />
+        <ProgressBar
+          key={percent}
+          percent={percent}
+          color={palette.accent}
+          trackColor={palette.surfaceMuted}
+          height={12}
+        />
       ))}
     </View>
   );
@@ -65,7 +75,9 @@ export function EmptyChart({ title, outline, message }: PlaceholderProps & { mes
   const styles = useStyles();
   return (
     <InsightCard title={title} summary={message}>
-      <View aria-hidden style={styles.emptyOutline}>{OUTLINES[outline]}</View>
+      <View aria-hidden style={styles.emptyOutline}>
+        {OUTLINES[outline]}
+      </View>
     </InsightCard>
   );
 }
@@ -74,7 +86,10 @@ export function LockedChart({ title, outline, onUnlock }: PlaceholderProps & { o
   const styles = useStyles();
   const { t } = useLocale();
   return (
-    <Touchable label={t('common.labelWithValue', { label: title, value: t('common.premium') })} onPress={onUnlock}>
+    <Touchable
+      label={t('common.labelWithValue', { label: title, value: t('common.premium') })}
+      onPress={onUnlock}
+    >
       <InsightCard title={title}>
         <View aria-hidden>
           <View style={styles.lockedOutline}>{OUTLINES[outline]}</View>
@@ -96,5 +111,14 @@ const useStyles = createStylesHook((palette) => ({
   emptyOutline: { opacity: 0.14 },
   lockedOutline: { opacity: 0.5 },
   overlay: { alignItems: 'center', justifyContent: 'center' },
-  lock: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 14, paddingVertical: spacing.sm, borderRadius: radii.round, backgroundColor: palette.surfaceRaised, boxShadow: shadows.card },
+  lock: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.round,
+    backgroundColor: palette.surfaceRaised,
+    boxShadow: shadows.card,
+  },
 }));

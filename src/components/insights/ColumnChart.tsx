@@ -30,7 +30,8 @@ export function ColumnChart({ values, labels, highlightedIndex }: ColumnChartPro
   const { isRightToLeft, formatNumber } = useLocale();
   const { size, onLayout } = useLayoutSize();
   const maxValue = Math.max(1, ...values);
-  const getBarHeight = (value: number) => Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT);
+  const getBarHeight = (value: number) =>
+    Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT);
   // The canvas does not mirror by itself.
   const getX = (index: number) => (isRightToLeft ? values.length - 1 - index : index);
 
@@ -53,7 +54,9 @@ export function ColumnChart({ values, labels, highlightedIndex }: ColumnChartPro
                   points={[point]}
                   chartBounds={chartBounds}
                   barWidth={Math.min(MAX_BAR_WIDTH, (size.width / values.length) * BAR_WIDTH_RATIO)}
-                  color={point.xValue === getX(highlightedIndex) ? palette.accent : palette.accentMuted}
+                  color={
+                    point.xValue === getX(highlightedIndex) ? palette.accent : palette.accentMuted
+                  }
                   roundedCorners={CORNERS}
                 />
               ))
@@ -67,7 +70,10 @@ export function ColumnChart({ values, labels, highlightedIndex }: ColumnChartPro
             {values.map((value, index) => (
               <View key={index} style={[styles.column, { paddingBottom: getBarHeight(value) + 2 }]}>
                 {value > 0 && (index === highlightedIndex || maxValue <= MAX_LABELLED_VALUE) && (
-                  <ColumnLabel text={formatNumber(value)} isHighlighted={index === highlightedIndex} />
+                  <ColumnLabel
+                    text={formatNumber(value)}
+                    isHighlighted={index === highlightedIndex}
+                  />
                 )}
               </View>
             ))}
@@ -87,7 +93,13 @@ export function ColumnChart({ values, labels, highlightedIndex }: ColumnChartPro
 
 function ColumnLabel({ text, isHighlighted }: { text: string; isHighlighted: boolean }) {
   return (
-    <AppText variant={isHighlighted ? 'captionStrong' : 'caption'} tone={isHighlighted ? 'text' : 'textSecondary'} isCentered maxFontSizeMultiplier={1.1} style={styles.label}>
+    <AppText
+      variant={isHighlighted ? 'captionStrong' : 'caption'}
+      tone={isHighlighted ? 'text' : 'textSecondary'}
+      isCentered
+      maxFontSizeMultiplier={1.1}
+      style={styles.label}
+    >
       {text}
     </AppText>
   );
@@ -95,7 +107,14 @@ function ColumnLabel({ text, isHighlighted }: { text: string; isHighlighted: boo
 
 const styles = StyleSheet.create({
   plot: { height: PLOT_HEIGHT, marginTop: VALUE_LABEL_HEIGHT },
-  valueLabels: { position: 'absolute', top: 0, width: '100%', height: VALUE_LABEL_HEIGHT + PLOT_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
+  valueLabels: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    height: VALUE_LABEL_HEIGHT + PLOT_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+  },
   axisLabels: { flexDirection: 'row', marginTop: spacing.sm },
   column: { flex: 1, alignItems: 'center' },
   label: { width: 48 },

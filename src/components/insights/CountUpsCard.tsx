@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptyChart } from './ChartPlaceholder';
+import { InsightCard } from './InsightCard';
 import type { Overview } from '../../domain/insights/overview';
 import { useLocale } from '../../hooks/useStores';
 import { usePalette } from '../../hooks/useTheme';
@@ -8,8 +10,6 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { ProgressBar } from '../progress/ProgressBar';
-import { EmptyChart } from './ChartPlaceholder';
-import { InsightCard } from './InsightCard';
 
 export function CountUpsCard({ countUps }: Pick<Overview, 'countUps'>) {
   const navigation = useNavigation();
@@ -17,7 +17,8 @@ export function CountUpsCard({ countUps }: Pick<Overview, 'countUps'>) {
   const { t } = useLocale();
   const title = t('insights.longestCountUp');
   const [longest] = countUps;
-  if (!longest) return <EmptyChart title={title} outline="bars" message={t('insights.emptyCountUps')} />;
+  if (!longest)
+    return <EmptyChart title={title} outline="bars" message={t('insights.emptyCountUps')} />;
 
   return (
     <InsightCard title={title}>
@@ -31,10 +32,19 @@ export function CountUpsCard({ countUps }: Pick<Overview, 'countUps'>) {
             style={styles.row}
           >
             <View style={styles.texts}>
-              <AppText variant="label" numberOfLines={2} style={styles.title}>{event.title}</AppText>
-              <AppText variant="label" tone="textSecondary">{duration}</AppText>
+              <AppText variant="label" numberOfLines={2} style={styles.title}>
+                {event.title}
+              </AppText>
+              <AppText variant="label" tone="textSecondary">
+                {duration}
+              </AppText>
             </View>
-            <ProgressBar percent={(100 * days) / longest.days} color={event === longest.event ? palette.accent : palette.accentMuted} trackColor={palette.surfaceMuted} height={8} />
+            <ProgressBar
+              percent={(100 * days) / longest.days}
+              color={event === longest.event ? palette.accent : palette.accentMuted}
+              trackColor={palette.surfaceMuted}
+              height={8}
+            />
           </Touchable>
         );
       })}

@@ -25,7 +25,10 @@ export function DensityGrid({ weeks, weekLabels, weekdayLabels }: DensityGridPro
 
   function getCellColor(count: number): string {
     if (count === 0) return palette.surfaceMuted;
-    return withOpacity(palette.accent, MIN_OPACITY + ((1 - MIN_OPACITY) * (count - 1)) / (maxCount - 1));
+    return withOpacity(
+      palette.accent,
+      MIN_OPACITY + ((1 - MIN_OPACITY) * (count - 1)) / (maxCount - 1),
+    );
   }
 
   return (
@@ -33,17 +36,35 @@ export function DensityGrid({ weeks, weekLabels, weekdayLabels }: DensityGridPro
       {weekdayLabels && (
         <View style={styles.weekdays}>
           {weekdayLabels.map((label, index) => (
-            <AppText key={index} variant="caption" tone="textSecondary" maxFontSizeMultiplier={1} style={styles.weekday}>{label}</AppText>
+            <AppText
+              key={index}
+              variant="caption"
+              tone="textSecondary"
+              maxFontSizeMultiplier={1}
+              style={styles.weekday}
+            >
+              {label}
+            </AppText>
           ))}
         </View>
       )}
       {weeks.map((dayCounts, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           {dayCounts.map((count, dayIndex) => (
-            <View key={dayIndex} style={[styles.cell, count !== null && { backgroundColor: getCellColor(count) }]} />
+            <View
+              key={dayIndex}
+              style={[styles.cell, count !== null && { backgroundColor: getCellColor(count) }]}
+            />
           ))}
           {weekLabels?.[weekIndex] ? (
-            <AppText variant="caption" tone="textSecondary" maxFontSizeMultiplier={1.1} style={styles.month}>{weekLabels[weekIndex]}</AppText>
+            <AppText
+              variant="caption"
+              tone="textSecondary"
+              maxFontSizeMultiplier={1.1}
+              style={styles.month}
+            >
+              {weekLabels[weekIndex]}
+            </AppText>
           ) : null}
         </View>
       ))}

@@ -11,7 +11,10 @@ export type DonutSlice = { label: string; value: number; color: string };
 /** `children` are centred in the hole. */
 export function DonutChart({ slices, children }: { slices: DonutSlice[]; children?: ReactNode }) {
   const palette = usePalette();
-  const inset = { angularStrokeWidth: slices.length > 1 ? 2 : 0, angularStrokeColor: palette.surface };
+  const inset = {
+    angularStrokeWidth: slices.length > 1 ? 2 : 0,
+    angularStrokeColor: palette.surface,
+  };
   return (
     <View style={styles.donut}>
       <PolarChart data={slices} labelKey="label" valueKey="value" colorKey="color">

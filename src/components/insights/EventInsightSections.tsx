@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { EventTotals } from './EventTotals';
+import { StreaksCard } from './StreaksCard';
 import { toKnownCategory } from '../../domain/records/event';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { useEventInsights } from '../../hooks/useInsights';
@@ -9,8 +11,6 @@ import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { Section, SectionBlock } from '../common/Section';
 import { CATEGORY_ICONS } from '../event/categoryIcons';
-import { EventTotals } from './EventTotals';
-import { StreaksCard } from './StreaksCard';
 
 export function EventInsightSections({ event }: { event: EventRecord }) {
   const navigation = useNavigation();
@@ -26,14 +26,23 @@ export function EventInsightSections({ event }: { event: EventRecord }) {
       {milestones.length > 0 && (
         <Section title={t('insights.milestones')}>
           {milestones.map((milestone) => (
-            <Row key={milestone.occurrence.instantMs} icon="flag-outline" label={formatMilestone(locale, milestone)} value={formatDate(milestone.occurrence.localMs, 'medium')} />
+            <Row
+              key={milestone.occurrence.instantMs}
+              icon="flag-outline"
+              label={formatMilestone(locale, milestone)}
+              value={formatDate(milestone.occurrence.localMs, 'medium')}
+            />
           ))}
         </Section>
       )}
       {nextOccurrences.length > 0 && (
         <Section title={t('insights.nextDates')}>
           {nextOccurrences.map((occurrence) => (
-            <Row key={occurrence.index} label={formatDate(occurrence.localMs, 'full')} value={formatYearNumber(locale, event, occurrence) ?? undefined} />
+            <Row
+              key={occurrence.index}
+              label={formatDate(occurrence.localMs, 'full')}
+              value={formatYearNumber(locale, event, occurrence) ?? undefined}
+            />
           ))}
         </Section>
       )}
@@ -49,7 +58,9 @@ export function EventInsightSections({ event }: { event: EventRecord }) {
         ))}
         {nearbyEvents.length === 0 && (
           <SectionBlock>
-            <AppText variant="label" tone="textSecondary">{t('insights.emptyNearby')}</AppText>
+            <AppText variant="label" tone="textSecondary">
+              {t('insights.emptyNearby')}
+            </AppText>
           </SectionBlock>
         )}
       </Section>

@@ -18,7 +18,9 @@ export function EventTotals({ direction, totals }: Pick<EventInsights, 'directio
     <View style={styles.section}>
       <SectionTitle>{t(`insights.totals.${direction}`)}</SectionTitle>
       <View style={styles.tiles}>
-        {tiles.map(({ key, count }) => <StatTile key={key} figure={formatNumber(count)} label={t(key, { count })} />)}
+        {tiles.map(({ key, count }) => (
+          <StatTile key={key} figure={formatNumber(count)} label={t(key, { count })} />
+        ))}
       </View>
     </View>
   );

@@ -22,10 +22,22 @@ export function InsightCard({ title, summary, spokenValues, children }: InsightC
   return (
     <Surface>
       <View>
-        <AppText role="heading" variant="headline">{title}</AppText>
-        {summary && <AppText variant="label" tone="textSecondary">{summary}</AppText>}
+        <AppText role="heading" variant="headline">
+          {title}
+        </AppText>
+        {summary && (
+          <AppText variant="label" tone="textSecondary">
+            {summary}
+          </AppText>
+        )}
       </View>
-      {spokenLabel ? <View accessible role="img" aria-label={spokenLabel}>{children}</View> : children}
+      {spokenLabel ? (
+        <View accessible role="img" aria-label={spokenLabel}>
+          {children}
+        </View>
+      ) : (
+        children
+      )}
     </Surface>
   );
 }

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 
+import { LockedChart } from './ChartPlaceholder';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useLocale } from '../../hooks/useStores';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { LockedChart } from './ChartPlaceholder';
 
 interface LockedInsightsProps {
   message: string;
@@ -17,9 +17,13 @@ export function LockedInsights({ message, charts }: LockedInsightsProps) {
   const openPaywall = () => requirePremium('insights');
   return (
     <>
-      <AppText tone="textSecondary" isCentered>{message}</AppText>
+      <AppText tone="textSecondary" isCentered>
+        {message}
+      </AppText>
       <Button label={t('insights.unlock')} icon="sparkles-outline" onPress={openPaywall} />
-      {charts.map((chart) => <LockedChart key={chart.title} {...chart} onUnlock={openPaywall} />)}
+      {charts.map((chart) => (
+        <LockedChart key={chart.title} {...chart} onUnlock={openPaywall} />
+      ))}
     </>
   );
 }

@@ -2,7 +2,6 @@ import { toByteArray } from 'base64-js';
 
 import { mapInSlices, type ProgressListener } from '../mapInSlices';
 import { MAX_PHOTO_BYTES } from '../photos';
-import { RECORD_TYPES } from '../records/recordTypes';
 import {
   type Backup,
   BACKUP_FORMAT,
@@ -13,6 +12,7 @@ import {
   type BackupPhoto,
   type BackupRecord,
 } from './backupFormat';
+import { RECORD_TYPES } from '../records/recordTypes';
 
 export interface ParsedBackup extends Backup {
   /** Entries that are missing or invalid, and records of an event that is. */

@@ -1,8 +1,6 @@
 import { fromByteArray } from 'base64-js';
 
 import { mapInSlices, type ProgressListener } from '../mapInSlices';
-import type { RecordTables } from '../records/recordTables';
-import { RECORD_TYPES, type StoredRecord } from '../records/recordTypes';
 import {
   assertBackupSize,
   type Backup,
@@ -12,6 +10,8 @@ import {
   type BackupPhoto,
   type BackupRecord,
 } from './backupFormat';
+import type { RecordTables } from '../records/recordTables';
+import { RECORD_TYPES, type StoredRecord } from '../records/recordTypes';
 
 /** A capsule that is past its unlock time but unopened is still a secret. */
 export function isSealedCapsule(record: StoredRecord): boolean {

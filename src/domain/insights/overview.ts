@@ -76,7 +76,10 @@ function countCategories(events: EventRecord[]): Overview['categories'] {
 }
 
 /** Archived events are excluded. `firstWeekday` is 1 (Monday) to 7. */
-export function getOverview(tables: InsightTables, context: InsightContext & { firstWeekday: number }): Overview {
+export function getOverview(
+  tables: InsightTables,
+  context: InsightContext & { firstWeekday: number },
+): Overview {
   const { nowMs, deviceTimeZone, firstWeekday } = context;
   const events = listUnarchivedEvents(tables);
   const todayMs = getLocalDayMs(nowMs, deviceTimeZone);

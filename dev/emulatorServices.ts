@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 
 import { createFirebaseServices } from '../src/services/firebase/firebaseClient';
 import type { Services } from '../src/services/Services';
 import { connectToEmulators } from './connectToEmulators';
 import { DEFAULT_EMULATOR_PORTS, type EmulatorAddress, LOOPBACK_HOST } from './emulatorAddress';
 import type { FakeDevice } from './fakeDevice';
-import { createFakeIdentityProviders } from './fakeIdentityProviders';
+import { createFakeIdentityProviders, type ProviderOutcome } from './fakeIdentityProviders';
 import { simulateAuthNetwork, simulateBackendNetwork } from './simulatedNetwork';
 
 declare global {
@@ -16,7 +17,10 @@ declare global {
 }
 
 /** What the dev menu changes. */
-export const signInControls = { identityProviders: createFakeIdentityProviders(), delayMs: 0 };
+export const signInControls = createStore<{ outcome: ProviderOutcome; delayMs: number }>(() => ({
+  outcome: 'authorized',
+  delayMs: 0,
+}));
 
 function getEmulatorAddress(): EmulatorAddress {
   if (globalThis.emulatorAddress) return globalThis.emulatorAddress;
@@ -32,10 +36,10 @@ export function createEmulatorServices(device: FakeDevice): Pick<Services, 'auth
   const { auth, backend } = createFirebaseServices(
     client,
     functionsUrl,
-    signInControls.identityProviders,
+    createFakeIdentityProviders(() => signInControls.getState().outcome),
   );
   return {
-    auth: simulateAuthNetwork(auth, device, () => signInControls.delayMs),
+    auth: simulateAuthNetwork(auth, device, () => signInControls.getState().delayMs),
     backend: simulateBackendNetwork(backend, device),
   };
 }

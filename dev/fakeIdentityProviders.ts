@@ -1,20 +1,23 @@
 import { AuthError } from '../src/services/auth/AuthService';
 import type { IdentityProviders } from '../src/services/auth/IdentityProviders';
 
+export type ProviderOutcome = 'authorized' | 'cancelled' | 'providerRefused';
+
 export interface FakeIdentityProviders extends IdentityProviders {
-  outcome: 'authorized' | 'cancelled' | 'providerRefused';
   /** The account that the user picks on the provider's page. */
   subject: string;
 }
 
 /** Stands in for Apple's and Google's pages. The Auth emulator accepts JSON as an ID token. */
-export function createFakeIdentityProviders(): FakeIdentityProviders {
+export function createFakeIdentityProviders(
+  getOutcome: () => ProviderOutcome = () => 'authorized',
+): FakeIdentityProviders {
   const providers: FakeIdentityProviders = {
-    outcome: 'authorized',
     subject: 'user',
     async authorize(provider) {
-      const { outcome, subject } = providers;
+      const outcome = getOutcome();
       if (outcome !== 'authorized') throw new AuthError(outcome, `${provider}: ${outcome}`);
+      const { subject } = providers;
       const email = `${provider}-${subject}@example.com`;
       return {
         idToken: JSON.stringify({ sub: subject, email, email_verified: true }),

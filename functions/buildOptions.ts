@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import type { BuildOptions } from 'esbuild';
 
+import { dependencies } from './package.json';
 import { buildSharePageScript } from './scripts/buildSharePageScript';
 
 /** Bundles the functions with the shared code in `src/`, for deployment and for the emulator. */
@@ -13,8 +14,7 @@ export function getBuildOptions(entryPath: string, outputDirectory: string): Bui
     platform: 'node',
     target: 'node20',
     format: 'cjs',
-    // These are installed from functions/package.json.
-    external: ['firebase-admin', 'firebase-functions', 'google-auth-library', '@resvg/resvg-js'],
+    external: Object.keys(dependencies),
     plugins: [
       {
         name: 'share-page-script',

@@ -8,12 +8,11 @@ export const AUTH_REDIRECT_FUNCTION = 'authRedirect';
 /** Where that function sends the result. */
 export const AUTH_RETURN_URL = 'yonday://auth';
 
+/** Catches typing mistakes only. Firebase decides what a valid address is. */
 export const emailSchema = z
   .string()
   .trim()
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail }));
-
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH);
+  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/);
 
 export const deleteAccountRequestSchema = z.object({
   appleAuthorizationCode: z.string().min(1).max(1000).optional(),

@@ -3,8 +3,8 @@ import { OTHER_USER, signInTestUser, TEST_USER } from '../../tests/support/fakeC
 import { createTestServices } from '../../tests/support/testServices';
 import { addEvent, openStores } from '../../tests/support/testStores';
 import { BackendError } from '../services/backend/Backend';
+import { syncCheckpoint } from './sync/checkpointValue';
 
-const CHECKPOINT_KEY = `syncCheckpoint:${TEST_USER.uid}`;
 const KEEP = { shouldKeepEvents: true };
 const REMOVE = { shouldKeepEvents: false };
 const CONFIRMATION = { provider: 'password', email: TEST_USER.email, password: TEST_PASSWORD };
@@ -18,7 +18,7 @@ async function setUpSignedIn() {
   const eventId = await addEvent(stores);
   await stores.records.getState().commit(() => ({
     put: [{ ...getEvent(stores, eventId), syncState: 'synced', revision: 7 }],
-    deviceValues: { [CHECKPOINT_KEY]: { revision: 7 } },
+    deviceValues: { [syncCheckpoint.key]: { revision: 7 } },
   }));
   stores.services.backend.handlers.deleteAccount = () => null;
   return { stores, eventId, account: stores.account.getState() };
@@ -88,7 +88,7 @@ describe('signing out', () => {
 
     await account.signOut(REMOVE);
 
-    expect(stores.records.getState().deviceValues[CHECKPOINT_KEY]).toBeNull();
+    expect(stores.records.getState().deviceValues[syncCheckpoint.key]).toBeNull();
   });
 
   test("does not remove another account's kept events", async () => {

@@ -9,13 +9,13 @@ import {
   planRelease,
   planRemoval,
 } from '../domain/records/ownership';
-import { findRecord } from '../domain/records/recordTables';
 import { createTaskQueue } from '../domain/taskQueue';
 import type { AuthUser, SignInRequest } from '../services/auth/AuthService';
 import { BackendError } from '../services/backend/Backend';
 import { defineDeviceValue } from './deviceValue';
 import type { RecordData } from './recordStore';
 import type { CoreStores } from './Stores';
+import { syncCheckpoint } from './sync/checkpointValue';
 
 /** The uid that chose to leave other accounts' events on this device. */
 export const foreignEventsKeptBy = defineDeviceValue(
@@ -47,18 +47,6 @@ export interface AccountState {
 
 export type AccountStore = StoreApi<AccountState>;
 
-/**
- * Clears the device values named `<name>:<uid>` of each account that loses a record in `change`.
- * One is the sync checkpoint, so the account's next sync downloads everything again.
- */
-function resetAccountValues(data: RecordData, { put, purge }: OwnershipChange) {
-  const ownerIds = new Set([...put, ...purge].map((record) => findRecord(data, record)?.ownerId));
-  const keys = Object.keys(data.deviceValues).filter((key) =>
-    [...ownerIds].some((ownerId) => ownerId && key.endsWith(`:${ownerId}`)),
-  );
-  return Object.fromEntries(keys.map((key) => [key, null]));
-}
-
 export function createAccountStore(stores: CoreStores): AccountStore {
   const { services, settings, records, photos, diagnostics } = stores;
   const { auth, backend } = services;
@@ -68,7 +56,10 @@ export function createAccountStore(stores: CoreStores): AccountStore {
   function changeOwnership(planChange: (data: RecordData) => OwnershipChange) {
     return records.getState().commit((data) => {
       const change = planChange(data);
-      return { ...change, deviceValues: resetAccountValues(data, change) };
+      const isAdoptionOnly =
+        change.purge.length === 0 && change.put.every(({ ownerId }) => ownerId !== null);
+      // Without a checkpoint, the next sync downloads everything that the device no longer has.
+      return isAdoptionOnly ? change : { ...change, deviceValues: { [syncCheckpoint.key]: null } };
     });
   }
 

@@ -17,6 +17,12 @@ export function countOwnedEvents(events: RecordTables['event'], isOwner: OwnerFi
   return [...events.values()].filter(({ ownerId }) => isOwner(ownerId)).length;
 }
 
+export function hasPendingRecords(collection: RecordCollection, isOwner: OwnerFilter): boolean {
+  return listAllRecords(collection).some(
+    ({ ownerId, syncState }) => syncState === 'pending' && isOwner(ownerId),
+  );
+}
+
 function planTransfer(
   collection: RecordCollection,
   previousOwnerId: string | null,

@@ -9,6 +9,8 @@ import type {
 
 const SYSTEM_PENDING_LIMIT = 64;
 
+export type FakeNotifications = ReturnType<typeof createFakeNotifications>;
+
 /** Delivers by the device's clock, with iOS's limits and Android's inexact alarms. */
 export function createFakeNotifications(device: FakeDevice) {
   const pending = new Map<string, { request: NotificationRequest; deliverAtMs: number }>();

@@ -3,7 +3,8 @@ import { formatMilestone, formatOccurrence, formatYearNumber } from './eventText
 import type { Locale } from './locale';
 import type { PlannedNotification } from '../domain/reminders/notificationPlan';
 import { DAY_MINUTES, splitOffset } from '../domain/reminders/offsets';
-import { DAY_MS, getLocalDayMs, toLocalMs } from '../domain/time/localTime';
+import { getMinuteOfDay } from '../domain/time/calendar';
+import { DAY_MS, getLocalDayMs, MINUTE_MS, toLocalMs } from '../domain/time/localTime';
 
 type PlannedReminder = Extract<PlannedNotification, { kind: 'reminder' }>;
 
@@ -12,6 +13,11 @@ export function formatOffset(locale: Locale, offsetMinutes: number, allDay: bool
   if (offsetMinutes === 0) return locale.t(allDay ? 'reminders.onTheDay' : 'reminders.atTheTime');
   const duration = formatAmounts(locale, splitOffset(offsetMinutes));
   return locale.t('reminders.before', { duration });
+}
+
+/** `time` is HH:mm. */
+export function formatTimeOfDay(locale: Locale, time: string): string {
+  return locale.formatTime(getMinuteOfDay(time) * MINUTE_MS);
 }
 
 /** "Thu 21 Jan · 18:00" on the device's clock, with the year unless it is the current one. */

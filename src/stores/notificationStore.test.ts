@@ -96,6 +96,7 @@ describe('reschedule', () => {
   test('a failed call is retried by the next run', async () => {
     const { stores, eventId, notifications, reschedule } = await setUpReminder();
     await addReminder(stores, eventId, { offsetMinutes: 0 });
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     jest.spyOn(notifications, 'schedule').mockRejectedValueOnce(new Error('Scheduling failed'));
     await reschedule();
     await reschedule();

@@ -24,6 +24,8 @@ export interface SuggestionState {
   calendarStatus: CalendarStatus;
   /** Kept in memory only. */
   entries: CalendarEntry[];
+  /** The time for which suggestions are made. */
+  loadedAtMs: number;
   loadCalendar(): Promise<void>;
   requestCalendarPermission(): Promise<void>;
   accept(suggestion: Suggestion): Promise<void>;
@@ -34,9 +36,8 @@ export interface SuggestionState {
 
 /** Exists only while the Suggestions screen is open. */
 export function createSuggestionStore(stores: CoreStores): StoreApi<SuggestionState> {
-  const { services, clock, device, settings, records, events, diagnostics } = stores;
+  const { services, clock, device, records, events, diagnostics } = stores;
   const { calendar, cryptography } = services;
-  const acceptingIds = new Set<string>();
 
   const saveDecision = (suggestionId: string, decision: 'accepted' | 'dismissed') =>
     suggestionDecisions.update(records, (decisions) => ({
@@ -58,10 +59,9 @@ export function createSuggestionStore(stores: CoreStores): StoreApi<SuggestionSt
   }
 
   function saveSuggestion({ eventId, event, proposedOffsets }: Suggestion): Promise<void> {
-    const themeId = settings.getState().defaultThemeId;
     return events.saveEvent({
       eventId: eventId ?? cryptography.createId(),
-      content: eventId ? {} : completeEventDraft({ themeId, ...event }, clock.getNowMs()),
+      content: eventId ? {} : completeEventDraft(event, clock.getNowMs()),
       savedReminders: proposedOffsets.map((offsetMinutes) => ({
         id: cryptography.createId(),
         offsetMinutes,
@@ -75,8 +75,9 @@ export function createSuggestionStore(stores: CoreStores): StoreApi<SuggestionSt
   return createStore<SuggestionState>((set, get) => ({
     calendarStatus: 'loading',
     entries: [],
+    loadedAtMs: clock.getNowMs(),
 
-    loadCalendar: async () => set(await readCalendar()),
+    loadCalendar: async () => set({ ...(await readCalendar()), loadedAtMs: clock.getNowMs() }),
 
     async requestCalendarPermission() {
       await calendar.requestPermission();
@@ -85,15 +86,8 @@ export function createSuggestionStore(stores: CoreStores): StoreApi<SuggestionSt
     },
 
     async accept(suggestion) {
-      // A double tap must not create the event twice.
-      if (acceptingIds.has(suggestion.id)) return;
-      acceptingIds.add(suggestion.id);
-      try {
-        await saveSuggestion(suggestion);
-        await saveDecision(suggestion.id, 'accepted');
-      } finally {
-        acceptingIds.delete(suggestion.id);
-      }
+      await saveSuggestion(suggestion);
+      await saveDecision(suggestion.id, 'accepted');
     },
 
     dismiss: (suggestionId) => saveDecision(suggestionId, 'dismissed'),

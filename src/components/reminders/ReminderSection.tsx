@@ -1,10 +1,31 @@
+import { ReminderList } from './ReminderList';
 import type { EventContent } from '../../domain/records/event';
 import type { ReminderDraft } from '../../domain/records/reminder';
+import { useLocale } from '../../hooks/useStores';
 
-export function ReminderSection(_props: {
+interface ReminderSectionProps {
   event: EventContent;
   reminders: ReminderDraft[];
   onChange(reminders: ReminderDraft[]): void;
-}) {
-  return null;
+}
+
+/** The Editor's reminders, which are stored only when the event is saved. */
+export function ReminderSection({ event, reminders, onChange }: ReminderSectionProps) {
+  const { t } = useLocale();
+
+  function saveReminder(saved: ReminderDraft) {
+    const isNew = reminders.every(({ id }) => id !== saved.id);
+    if (isNew) onChange([...reminders, saved]);
+    else onChange(reminders.map((reminder) => (reminder.id === saved.id ? saved : reminder)));
+  }
+
+  return (
+    <ReminderList
+      title={t('reminders.title')}
+      event={event}
+      reminders={reminders}
+      onSave={saveReminder}
+      onRemove={(removed) => onChange(reminders.filter(({ id }) => id !== removed.id))}
+    />
+  );
 }

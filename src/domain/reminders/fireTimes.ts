@@ -19,6 +19,14 @@ export interface ReminderSettings {
 /** Exceeds any difference between calendar and elapsed time, plus the all-day reminder time. */
 const SEARCH_MARGIN_MS = 2 * DAY_MS;
 
+const AVERAGE_PERIODS_MS = {
+  weekly: 7 * DAY_MS,
+  monthly: (365.2425 / 12) * DAY_MS,
+  yearly: 365.2425 * DAY_MS,
+};
+/** Exceeds the error of an average period, plus that of ignoring time zones and times of day. */
+const ESTIMATE_MARGIN_MS = 8 * DAY_MS;
+
 /** Whole days of `offsetMinutes` are calendar days; the rest is elapsed time. */
 export function getFireAtMs(
   { allDay }: EventSchedule,
@@ -49,6 +57,20 @@ export function getNextReminderTime(
     if (schedule.repeat === 'none') return null;
     occurrence = getOccurrence(schedule, occurrence.index + 1, settings.deviceTimeZone);
   }
+}
+
+/** A lower bound for `getNextReminderTime` that needs no time zone, and so makes no Intl call. */
+export function getReminderLowerBoundMs(
+  { targetAt, repeat }: EventSchedule,
+  offsetMinutes: number,
+  afterMs: number,
+): number {
+  const firstMs = Date.parse(targetAt) - offsetMinutes * MINUTE_MS;
+  const elapsedMs = afterMs - ESTIMATE_MARGIN_MS - firstMs;
+  if (elapsedMs <= 0) return firstMs - ESTIMATE_MARGIN_MS;
+  if (repeat === 'none') return Infinity;
+  const periodMs = AVERAGE_PERIODS_MS[repeat];
+  return firstMs + Math.ceil(elapsedMs / periodMs) * periodMs - ESTIMATE_MARGIN_MS;
 }
 
 /** An all-day milestone begins at midnight, and is announced at the all-day reminder time. */

@@ -1,13 +1,18 @@
 import type { Milestone } from '../milestones';
 import type { Occurrence } from '../occurrences';
-import { getNextMilestoneTime, getNextReminderTime, type ReminderSettings } from './fireTimes';
+import {
+  getNextMilestoneTime,
+  getNextReminderTime,
+  getReminderLowerBoundMs,
+  type ReminderSettings,
+} from './fireTimes';
 import { getEventChildren, type RecordTables } from '../records/recordTables';
 import type { EventRecord } from '../records/recordTypes';
 import { getCounterSchedule } from '../resets';
-import { MINUTE_MS } from '../time/localTime';
+import { DAY_MS, MINUTE_MS } from '../time/localTime';
 
 /** iOS keeps 64 pending notifications. The refill notification is the 61st. */
-export const MAX_PLANNED_COUNT = 60;
+const MAX_PLANNED_COUNT = 60;
 
 /** The tables that a plan depends on. */
 export const PLAN_RECORD_TYPES = ['event', 'reminder', 'capsule', 'eventDisplay', 'reset'] as const;
@@ -24,8 +29,16 @@ type EventNotification = { id: string; fireAtMs: number; event: EventRecord } & 
 export type PlannedNotification =
   EventNotification | { kind: 'refill'; id: string; fireAtMs: number };
 
-/** Returns the source's first notification later than `afterMs`. */
+/** Returns a reminder's, milestone's or capsule's first notification later than `afterMs`. */
 type Source = (afterMs: number) => EventNotification | null;
+
+interface PlanInterval {
+  startMs: number;
+  endMs: number;
+}
+
+/** With many events the first interval fills the plan, so most reminders are never computed. */
+const INTERVAL_DAY_COUNTS = [7, 60, Infinity];
 
 /** Reminders and milestones of one event that coincide share an id, and so make one notification. */
 function getEventNotificationId(event: EventRecord, fireAtMs: number): string {
@@ -35,10 +48,12 @@ function getEventNotificationId(event: EventRecord, fireAtMs: number): string {
 function listReminderSources(
   tables: PlanTables,
   event: EventRecord,
+  { startMs, endMs }: PlanInterval,
   settings: ReminderSettings,
 ): Source[] {
   return getEventChildren(tables, 'reminder', event.id)
     .filter((reminder) => reminder.enabled)
+    .filter(({ offsetMinutes }) => getReminderLowerBoundMs(event, offsetMinutes, startMs) < endMs)
     .sort((first, second) => first.offsetMinutes - second.offsetMinutes)
     .map(({ offsetMinutes, soundId }) => (afterMs) => {
       const time = getNextReminderTime(event, offsetMinutes, afterMs, settings);
@@ -76,25 +91,32 @@ function listCapsuleSources(tables: PlanTables, event: EventRecord): Source[] {
 }
 
 /** In order of precedence. Archiving pauses reminders and milestones; a capsule still unlocks. */
-function listSources(tables: PlanTables, settings: ReminderSettings): Source[] {
+function listSources(
+  tables: PlanTables,
+  interval: PlanInterval,
+  settings: ReminderSettings,
+): Source[] {
   return [...tables.event.values()].flatMap((event) => [
     ...listCapsuleSources(tables, event),
-    ...(event.archived ? [] : listReminderSources(tables, event, settings)),
+    ...(event.archived ? [] : listReminderSources(tables, event, interval, settings)),
     ...(event.archived ? [] : listMilestoneSources(tables, event, settings)),
   ]);
 }
 
 /** Merges the sources in order of time, reading from each only as far as needed. */
-function takeSoonest(sources: Source[], afterMs: number, maxCount: number): EventNotification[] {
-  const cursors = sources.map((source) => ({ source, next: source(afterMs) }));
+function takeSoonest(
+  sources: Source[],
+  { startMs, endMs }: PlanInterval,
+  maxCount: number,
+): EventNotification[] {
+  const cursors = sources.map((source) => ({ source, next: source(startMs) }));
   const notificationsById = new Map<string, EventNotification>();
 
   while (notificationsById.size < maxCount) {
-    let soonest = cursors[0];
+    let soonest: (typeof cursors)[number] | undefined;
     for (const cursor of cursors) {
-      if (cursor.next && cursor.next.fireAtMs < (soonest?.next?.fireAtMs ?? Infinity)) {
-        soonest = cursor;
-      }
+      const soonestMs = soonest?.next?.fireAtMs ?? endMs;
+      if (cursor.next && cursor.next.fireAtMs < soonestMs) soonest = cursor;
     }
     if (!soonest?.next) break;
     const { next } = soonest;
@@ -110,10 +132,15 @@ export function planNotifications(
   afterMs: number,
   settings: ReminderSettings,
 ): PlannedNotification[] {
-  const soonest = takeSoonest(listSources(tables, settings), afterMs, MAX_PLANNED_COUNT + 1);
-  const planned = soonest.slice(0, MAX_PLANNED_COUNT);
-  if (planned.length === soonest.length) return planned;
+  let soonest: EventNotification[] = [];
+  for (const dayCount of INTERVAL_DAY_COUNTS) {
+    const interval = { startMs: afterMs, endMs: afterMs + dayCount * DAY_MS };
+    soonest = takeSoonest(listSources(tables, interval, settings), interval, MAX_PLANNED_COUNT + 1);
+    if (soonest.length > MAX_PLANNED_COUNT) break;
+  }
+  if (soonest.length <= MAX_PLANNED_COUNT) return soonest;
 
+  const planned = soonest.slice(0, MAX_PLANNED_COUNT);
   const fireAtMs = Math.max(...planned.map((notification) => notification.fireAtMs)) + MINUTE_MS;
   return [...planned, { kind: 'refill', id: `refill:${fireAtMs}`, fireAtMs }];
 }

@@ -17,9 +17,9 @@ const KIND_CONTENT: Record<SuggestionKind, Partial<EventContent>> = {
   birthday: { emoji: '🎂', category: 'birthday', themeId: 'rose' },
   anniversary: { emoji: '💍', category: 'anniversary', themeId: 'dusk' },
   trip: { emoji: '✈️', category: 'travel', themeId: 'ocean' },
-  allDay: { emoji: '🌟' },
-  appointment: { emoji: '📌' },
-  routine: { emoji: '🗓️' },
+  allDay: { emoji: '🌟', themeId: 'night' },
+  appointment: { emoji: '📌', themeId: 'dune' },
+  routine: { emoji: '🗓️', themeId: 'sage' },
 };
 
 /** A series with fewer instances in 12 months ends, or skips some, so it is not a plain repeat. */

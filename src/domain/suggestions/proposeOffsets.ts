@@ -18,7 +18,7 @@ const KIND_OFFSETS: Record<SuggestionKind, number[]> = {
 const DISTANT_MS = 60 * DAY_MS;
 const DISTANT_OFFSET = 30 * DAY_MINUTES;
 
-/** Largest first. Each is still ahead for the next occurrence; none is if the event has passed. */
+/** Largest first, and never empty. The event's next occurrence must be later than `nowMs`. */
 export function proposeOffsets(
   kind: SuggestionKind,
   schedule: EventSchedule,
@@ -33,5 +33,5 @@ export function proposeOffsets(
   const offsets = [...(isDistant ? [DISTANT_OFFSET] : []), ...KIND_OFFSETS[kind]]
     .filter((offset) => !schedule.allDay || offset % DAY_MINUTES === 0)
     .filter(isAhead);
-  return offsets.length > 0 ? offsets : [0].filter(isAhead);
+  return offsets.length > 0 ? offsets : [0];
 }

@@ -1,0 +1,50 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useRecords } from './useRecords';
+import { useDevice, useLocale, useSettings, useStores } from './useStores';
+import {
+  type Suggestion,
+  suggestEvents,
+  suggestReminders,
+} from '../domain/suggestions/suggestions';
+import { createSuggestionStore, suggestionDecisions } from '../stores/suggestionStore';
+
+/** Each decision reveals the next suggestion, so a full calendar is never a wall of cards. */
+const MAX_VISIBLE_COUNT = 12;
+
+/** Reads the calendar while mounted, and returns the suggestions that await a decision. */
+export function useSuggestions() {
+  const stores = useStores();
+  const [store] = useState(() => createSuggestionStore(stores));
+  useEffect(() => store.getState().start(), [store]);
+  const { entries, loadedAtMs: nowMs, start: _start, ...state } = useStore(store);
+
+  const { t } = useLocale();
+  const event = useRecords(({ active }) => active.event);
+  const reminder = useRecords(({ active }) => active.reminder);
+  const decisions = useRecords(suggestionDecisions.read);
+  const deviceTimeZone = useDevice((device) => device.timeZone);
+  const allDayReminderTime = useSettings((settings) => settings.allDayReminderTime);
+
+  const suggestions = useMemo(() => {
+    const context = { nowMs, deviceTimeZone, allDayReminderTime };
+    const keywords = {
+      birthday: t('suggestions.searchKeywords.birthday'),
+      anniversary: t('suggestions.searchKeywords.anniversary'),
+      trip: t('suggestions.searchKeywords.trip'),
+    };
+    return {
+      events: suggestEvents(entries, event.values(), keywords, context),
+      reminders: suggestReminders({ event, reminder }, context),
+    };
+  }, [entries, event, reminder, t, nowMs, deviceTimeZone, allDayReminderTime]);
+
+  const listUndecided = (list: Suggestion[]) =>
+    list.filter(({ id }) => !decisions[id]).slice(0, MAX_VISIBLE_COUNT);
+  return {
+    ...state,
+    eventSuggestions: listUndecided(suggestions.events),
+    reminderSuggestions: listUndecided(suggestions.reminders),
+  };
+}

@@ -1,0 +1,262 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { setPremium } from '../support/premium';
+import { addReminder, createServicesWithPermissions, toFireTimes } from '../support/reminders';
+import { advanceTime, press, renderApp, typeText } from '../support/renderApp';
+
+const TRIP = { id: 'trip' };
+const RESCHEDULE_MS = 1000;
+
+async function renderReminders({ permissions, event, prepare } = {}) {
+  const services = createServicesWithPermissions({ notifications: 'granted', ...permissions });
+  const app = await renderApp({ services, events: [{ ...TRIP, ...event }], prepare });
+  await app.navigate('Reminders', { eventId: TRIP.id });
+  const listReminders = () => [...app.stores.records.getState().active.reminder.values()];
+  return { ...app, ...services, listReminders };
+}
+
+const addDayBeforeReminder = (stores) => addReminder(stores, TRIP.id);
+const getDayBeforeSwitch = () => screen.getByRole('switch', { name: 'Reminder, 1 day before' });
+
+async function enterCustomOffset(countText, unitLabel) {
+  await press('Add a reminder');
+  await press('Custom');
+  await typeText('How long before', countText);
+  await press(unitLabel);
+  await press('Done');
+}
+
+test('acceptance check 4: a reminder for 1 minute ahead arrives while offline', async () => {
+  const { device, notifications } = await renderReminders({
+    event: { targetAt: '2027-01-10T14:02:00.000Z' },
+  });
+  await act(async () => device.overrides.setState({ isOnline: false }));
+
+  await enterCustomOffset('1', 'Minutes');
+  await advanceTime(55_000);
+  expect(notifications.listDelivered()).toEqual([]);
+
+  await advanceTime(5000);
+  expect(notifications.listDelivered()).toMatchObject([
+    { title: 'Trip', body: '1 minute to go · Sun 10 Jan · 15:02' },
+  ]);
+});
+
+test('acceptance check 5: with permission denied, a reminder is saved as disabled and a settings banner appears', async () => {
+  const { notifications, listReminders } = await renderReminders({
+    permissions: { notifications: 'denied' },
+  });
+
+  await press('Add a reminder');
+  await press('Done');
+  await advanceTime(RESCHEDULE_MS);
+
+  expect(listReminders()).toHaveLength(1);
+  expect(getDayBeforeSwitch()).not.toBeChecked();
+  expect(notifications.listPending()).toEqual([]);
+  expect(screen.getByText(/Notifications are off for Yonday/)).toBeOnTheScreen();
+  await press('Open Settings');
+  expect(notifications.system.settingsOpenCount).toBe(1);
+});
+
+describe('permissions', () => {
+  test('granting permission in the system settings turns a disabled reminder on', async () => {
+    const { device } = await renderReminders({
+      permissions: { notifications: 'denied' },
+      prepare: addDayBeforeReminder,
+    });
+    await act(async () => device.overrides.setState({ isForeground: false }));
+    await act(async () => device.setPermission('notifications', 'granted'));
+    await act(async () => device.overrides.setState({ isForeground: true }));
+
+    expect(getDayBeforeSwitch()).toBeChecked();
+    expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  });
+
+  test('the explanation precedes the system prompt', async () => {
+    const { notifications } = await renderReminders({
+      permissions: { notifications: 'undetermined' },
+    });
+    await press('1 day before');
+    expect(notifications.system.promptCount).toBe(0);
+
+    await press('Continue');
+    expect(notifications.listPending()).toHaveLength(1);
+  });
+
+  test('"Not now" keeps the reminder and shows no system prompt', async () => {
+    const { notifications, listReminders } = await renderReminders({
+      permissions: { notifications: 'undetermined' },
+    });
+    await press('1 day before');
+    await press('Not now');
+
+    expect(listReminders()).toHaveLength(1);
+    expect(notifications.system.promptCount).toBe(0);
+  });
+
+  test('the first reminder requests exact alarms', async () => {
+    const { notifications } = await renderReminders({ permissions: { exactAlarms: 'denied' } });
+    await press('1 day before');
+    expect(screen.getByText('Get reminders on time')).toBeOnTheScreen();
+
+    await press('Open Settings');
+    expect(notifications.canScheduleExactAlarms()).toBe(true);
+  });
+
+  test('after exact alarms are declined, a banner replaces the dialog', async () => {
+    await renderReminders({ permissions: { exactAlarms: 'denied' } });
+    await press('1 day before');
+    await press('Not now');
+    await press('Add a reminder');
+    await press('Done');
+
+    expect(screen.queryByText('Get reminders on time')).toBeNull();
+    expect(screen.getByText(/may be up to an hour late/)).toBeOnTheScreen();
+  });
+});
+
+describe('the list', () => {
+  test.each([
+    ['its next time', {}, 'Thu 21 Jan · 18:00'],
+    ['a past time', { targetAt: '2027-01-11T08:00:00.000Z' }, 'This time has passed'],
+    ['an archived event', { archived: true }, 'Paused while the event is archived'],
+  ])('a row reports %s', async (_description, event, expectedText) => {
+    await renderReminders({ event, prepare: addDayBeforeReminder });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('switching a reminder off cancels its notification', async () => {
+    const { notifications } = await renderReminders({ prepare: addDayBeforeReminder });
+    await advanceTime(RESCHEDULE_MS);
+    await press('Reminder, 1 day before');
+    await advanceTime(RESCHEDULE_MS);
+    expect(notifications.listPending()).toEqual([]);
+  });
+
+  test.each([
+    ['above the limit', '366', 'Enter a whole number from 0 to 365.'],
+    ['already in use', '1', 'This event already has that reminder.'],
+  ])('an offset %s shows an error and is not saved', async (_description, text, expectedError) => {
+    const { listReminders } = await renderReminders({ prepare: addDayBeforeReminder });
+    await enterCustomOffset(text, 'Days');
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+    expect(listReminders()).toHaveLength(1);
+  });
+
+  test('a failed save keeps the sheet open with its input', async () => {
+    const { databaseFile } = await renderReminders();
+    databaseFile.sqlite.pragma('query_only = true');
+    await enterCustomOffset('5', 'Hours');
+    expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
+  });
+
+  test('a removal can be undone', async () => {
+    const { listReminders } = await renderReminders({ prepare: addDayBeforeReminder });
+    await press('1 day before');
+    await press('Remove reminder');
+    expect(listReminders()).toEqual([]);
+
+    await press('Undo');
+    expect(listReminders()).toHaveLength(1);
+  });
+
+  test('the Editor stores a reminder only when the event is saved', async () => {
+    const { navigate, listReminders } = await renderReminders();
+    await navigate('EventEditor', { eventId: TRIP.id });
+    await press('1 week before');
+    expect(listReminders()).toEqual([]);
+
+    await press('Save');
+    expect(listReminders()).toMatchObject([{ offsetMinutes: 10_080 }]);
+  });
+
+  test('the milestone switch schedules the next milestone', async () => {
+    const { notifications } = await renderReminders();
+    await press('Milestone notifications');
+    await advanceTime(RESCHEDULE_MS);
+    expect(toFireTimes(notifications.listPending())[0]).toBe('2027-01-15T17:00:00.000Z');
+  });
+});
+
+describe('a tap on a notification', () => {
+  const listRouteNames = (app) => app.navigation.getState().routes.map((route) => route.name);
+
+  test.each([
+    ['event', ['Tabs', 'EventDetail']],
+    ['capsule', ['Tabs', 'EventDetail', 'Capsule']],
+  ])('opens the %s from a cold start', async (targetScreen, expectedRouteNames) => {
+    const services = createServicesWithPermissions({ notifications: 'granted' });
+    services.notifications.simulateTap({ target: { screen: targetScreen, eventId: TRIP.id } });
+    const app = await renderApp({ services, events: [TRIP] });
+    expect(listRouteNames(app)).toEqual(expectedRouteNames);
+  });
+
+  test('puts Home beneath the event if another tab was open', async () => {
+    const app = await renderApp({ events: [TRIP] });
+    await app.navigate('Tabs', { screen: 'Badges' });
+    const target = { screen: 'event', eventId: TRIP.id };
+    await act(async () => app.services.notifications.simulateTap({ target }));
+    await act(async () => app.navigation.goBack());
+    expect(app.navigation.getCurrentRoute().name).toBe('Home');
+  });
+});
+
+describe('sounds', () => {
+  test('a subscriber’s choice is previewed and used for the reminder', async () => {
+    const { notifications, soundPlayer } = await renderReminders({ prepare: setPremium });
+    await press('Add a reminder');
+    await press('Harp');
+    await press('Done');
+    await advanceTime(RESCHEDULE_MS);
+
+    expect(soundPlayer.playedSoundIds).toEqual(['harp']);
+    expect(notifications.listPending()).toMatchObject([{ soundId: 'harp' }]);
+  });
+
+  test('the sheet keeps its input across a purchase', async () => {
+    const { stores, navigation } = await renderReminders();
+    await press('Add a reminder');
+    await press('3 days before');
+    await press('Sound, Premium');
+    expect(navigation.getCurrentRoute().name).toBe('Paywall');
+
+    await act(() => setPremium(stores));
+    await act(async () => navigation.navigate('Reminders', { eventId: TRIP.id }, { pop: true }));
+    expect(screen.getByRole('radio', { name: '3 days before' })).toBeChecked();
+  });
+
+  test('a free user can preview a sound without storing it', async () => {
+    const app = await renderApp();
+    await app.navigate('Sounds');
+    await press('Chime');
+
+    expect(app.services.soundPlayer.playedSoundIds).toEqual(['chime']);
+    expect(app.stores.settings.getState().reminderSoundId).toBeNull();
+  });
+
+  test('the previewed choices are stored after a purchase', async () => {
+    const { navigate, navigation, stores } = await renderApp();
+    await navigate('Sounds');
+    await press('Chime');
+    await press('Heartbeat');
+    await press('Unlock with Premium');
+    await act(() => setPremium(stores));
+    await act(async () => navigation.navigate('Sounds', undefined, { pop: true }));
+
+    expect(stores.settings.getState()).toMatchObject({
+      reminderSoundId: 'chime',
+      hapticPattern: 'heartbeat',
+    });
+  });
+
+  test('a subscriber’s haptic pattern applies to later presses', async () => {
+    const { navigate, services } = await renderApp({ prepare: setPremium });
+    await navigate('Sounds');
+    await press('Crisp');
+    const play = jest.spyOn(services.haptics, 'play');
+    await press('Harp');
+    expect(play).toHaveBeenCalledWith('selection', 'crisp');
+  });
+});

@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
       await capture('capsule-write');
       await press(page, 'Seal');
       await capture('capsule-confirm');
-      await press(page, 'Seal');
+      await press(page, 'Seal it');
       await press(page, 'Open');
       await capture('capsule-sealed');
       await press(page, 'Capsule options');

@@ -58,7 +58,7 @@ export function SharedLinksScreen({ navigation }: ScreenProps<'SharedLinks'>) {
           landscapeId="ocean"
           icon="link-outline"
           title={t('sharing.links.emptyTitle')}
-          message={t(isSignedIn ? 'sharing.links.emptyMessage' : 'sharing.link.accountReason')}
+          message={t('sharing.links.emptyMessage')}
         >
           {!isSignedIn && (
             <Button

@@ -88,7 +88,7 @@ describe('writing', () => {
     await press('Seal');
     expect(listCapsules()).toEqual([]);
 
-    await press('Seal');
+    await press('Seal it');
     expect(listCapsules()).toMatchObject([{ message: MESSAGE, unlockAt: TOMORROW }]);
     expect(screen.getByText('Sealed until 11 January 2027')).toBeOnTheScreen();
   });

@@ -20,7 +20,6 @@ import type { FunctionDependencies } from '../common/dependencies';
 export function createSharingFunctions(dependencies: FunctionDependencies) {
   const ownerLinks = createOwnerLinks(dependencies, readShareConfig);
   const publicLinks = createPublicLinks(dependencies);
-  let script: string | undefined;
 
   return {
     createShareLink: createSignedInCallable(
@@ -50,8 +49,8 @@ export function createSharingFunctions(dependencies: FunctionDependencies) {
         ...publicLinks,
         getNowMs: () => dependencies.clock.getNowMs(),
         getConfig: readShareConfig,
-        // The build writes this file beside the bundle.
-        getScript: () => (script ??= readFileSync(join(__dirname, 'sharePage.js'), 'utf8')),
+        // The build writes these files beside the bundle.
+        readAsset: (path) => readFileSync(join(__dirname, path)),
         logError,
       }),
     ),

@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 
+import escapeHtml from 'escape-html';
 import ICAL from 'ical.js';
 import { PNG } from 'pngjs';
 
 import { readShareConfig } from './shareConfig';
 import { createShareSite } from './shareSite';
+import { isRightToLeft, LANGUAGES } from '../../../src/i18n/languages';
+import { createTranslate } from '../../../src/i18n/translate';
 import { LANDSCAPE_IDS } from '../../../src/theme/landscapeThemes';
 import { PREMIUM_THEMES } from '../../../src/theme/premiumThemes';
 import { registerCleanup } from '../../../tests/support/cleanup';
@@ -23,7 +26,7 @@ async function startSite({ event = {}, watermark = true, environment = {}, ...ov
     countView: jest.fn(),
     getNowMs: () => Date.parse('2027-01-10T14:00:00.000Z'),
     getConfig: () => readShareConfig({ SHARE_BASE_URL: 'https://yonday.example/', ...environment }),
-    getScript: () => 'void 0',
+    readAsset: (path) => Buffer.from(path),
     logError: jest.fn(),
     ...overrides,
   };
@@ -54,6 +57,14 @@ describe('the page', () => {
     const { readText } = await startSite({ event: { targetAt: '2027-03-14' } });
     const headers = { 'Accept-Language': 'xx, en-GB;q=0.8' };
     expect(await readText(undefined, { headers })).toContain('14 March 2027');
+  });
+
+  test.each(LANGUAGES)('has the language, direction and counter label for %s', async (language) => {
+    const { readText } = await startSite();
+    const html = await readText(undefined, { headers: { 'Accept-Language': language } });
+    const label = createTranslate(language, String)('counter.countdown.days', { count: 12 });
+    expect(html).toContain(`lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}"`);
+    expect(html).toContain(`data-field="daysLabel">${escapeHtml(label)}<`);
   });
 
   test('ignores a malformed language tag', async () => {

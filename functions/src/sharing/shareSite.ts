@@ -19,7 +19,7 @@ export interface ShareSiteDependencies {
   countView(slug: string): Promise<void>;
   getNowMs(): number;
   getConfig(): ShareConfig;
-  getScript(): string;
+  readAsset(path: string): Buffer;
   logError(error: unknown): void;
 }
 
@@ -43,7 +43,7 @@ function sendNotice(request: Request, response: Response, notice: 'revoked' | 'f
 }
 
 export function createShareSite(dependencies: ShareSiteDependencies) {
-  const { readView, countView, getNowMs, getConfig, getScript, logError } = dependencies;
+  const { readView, countView, getNowMs, getConfig, readAsset, logError } = dependencies;
   const site = express().disable('x-powered-by').disable('etag').enable('strict routing');
 
   site.use((_request, response, next) => {
@@ -68,7 +68,7 @@ export function createShareSite(dependencies: ShareSiteDependencies) {
       view,
       nowMs: getNowMs(),
       config: getConfig(),
-      script: getScript(),
+      readAsset,
     });
     await sendPage(request, response, 200, page);
   });

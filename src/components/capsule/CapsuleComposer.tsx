@@ -97,7 +97,7 @@ export function CapsuleComposer({ event, onSealed }: CapsuleComposerProps) {
           icon="lock-closed-outline"
           title={t('capsule.sealTitle')}
           message={t('capsule.sealMessage', { date: formatDate(parseDate(date), 'long') })}
-          actions={[{ label: t('capsule.seal'), onPress: confirmSealing }]}
+          actions={[{ label: t('capsule.sealConfirm'), onPress: confirmSealing }]}
           cancelLabel={t('discard.cancel')}
           onCancel={() => setIsConfirming(false)}
         />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLocale } from '../../hooks/useStores';
 import { CAPSULE_COLORS } from '../../theme/capsuleColors';
@@ -30,6 +30,9 @@ export function CapsuleScene(props: CapsuleSceneProps) {
   );
 }
 
+/** Below this window height the ring shrinks, so that the time remaining stays in view. */
+const COMPACT_HEIGHT = 700;
+
 interface CapsuleHeroProps {
   /** How much of the wait has passed. */
   percent: number;
@@ -40,11 +43,12 @@ interface CapsuleHeroProps {
 }
 
 export function CapsuleHero({ percent, envelope, title, message, children }: CapsuleHeroProps) {
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, isCompact && styles.compactHero]}>
       <ProgressRing
         percent={percent}
-        size={208}
+        size={isCompact ? 168 : 208}
         strokeWidth={5}
         color={CAPSULE_COLORS.envelope}
         trackColor={withOpacity(WHITE, 0.16)}
@@ -73,6 +77,7 @@ export function CapsuleHero({ percent, envelope, title, message, children }: Cap
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.xxl, paddingBottom: spacing.section },
+  compactHero: { gap: spacing.md, paddingBottom: 0 },
   texts: { gap: spacing.sm, maxWidth: '100%' },
   title: { fontSize: 27, lineHeight: 35 },
 });

@@ -12,7 +12,7 @@ interface CardPreviewProps extends ShareCardProps {
 }
 
 /** Leaves room for the controls below. */
-const MAX_HEIGHT_FRACTION = 0.4;
+const MAX_HEIGHT_FRACTION = 0.42;
 
 export function CardPreview({ captureRef, ...card }: CardPreviewProps) {
   const window = useWindowDimensions();

@@ -30,13 +30,19 @@ export interface ShareCardProps {
   hasWatermark: boolean;
 }
 
+interface CardArtworkProps {
+  theme: EventLook['theme'];
+  format: CardFormat;
+  layout: 'hero' | 'backdrop';
+}
+
 /** Drawn at the design size and stretched, so that the preview and the image are identical. */
-function CardArtwork({ theme, format }: { theme: EventLook['theme']; format: CardFormat }) {
+function CardArtwork({ theme, format, layout }: CardArtworkProps) {
   const idPrefix = useId().replace(/\W/g, '');
   const xml = useMemo(() => {
     const { height, horizonInset: bottomInset } = CARD_LAYOUTS[format];
-    return renderSvg(theme, { idPrefix, layout: 'hero', width: CARD_WIDTH, height, bottomInset });
-  }, [theme, format, idPrefix]);
+    return renderSvg(theme, { idPrefix, layout, width: CARD_WIDTH, height, bottomInset });
+  }, [theme, format, layout, idPrefix]);
   return (
     <View style={StyleSheet.absoluteFill}>
       <SvgXml xml={xml} width="100%" height="100%" />
@@ -75,6 +81,9 @@ export function ShareCard({
     phaseText ?? amounts.map(({ number }) => number).join('  '),
   );
 
+  // A wide counter would run into the sun, which a backdrop does not have.
+  const artworkLayout = amounts.length > 1 || segment.phase === 'notStarted' ? 'backdrop' : 'hero';
+
   function renderText(
     text: string,
     size: number,
@@ -99,7 +108,7 @@ export function ShareCard({
       {look.photo ? (
         <EventBackground look={look} layout="hero" />
       ) : (
-        <CardArtwork theme={look.theme} format={format} />
+        <CardArtwork theme={look.theme} format={format} layout={artworkLayout} />
       )}
       <View
         style={[
@@ -109,7 +118,7 @@ export function ShareCard({
       >
         {event.emoji !== '' && renderText(event.emoji, layout.emoji)}
         {renderText(event.title, getTitleSize(format, event.title), look.font.title)}
-        {renderText(locale.formatDate(segment.occurrence.localMs, 'long'), 13)}
+        {renderText(locale.formatDate(segment.occurrence.localMs, 'long'), layout.label - 3)}
         {phaseText ? (
           renderText(phaseText, numeralSize, look.font.numerals)
         ) : (
@@ -117,7 +126,7 @@ export function ShareCard({
             {amounts.map(({ number, label }) => (
               <View key={label} style={styles.amount}>
                 {renderText(number, numeralSize, look.font.numerals, 1.18)}
-                {renderText(label, 16)}
+                {renderText(label, layout.label)}
               </View>
             ))}
           </View>

@@ -10,8 +10,24 @@ const IMAGE_WIDTH_PIXELS = 1080;
 
 // A story's inset keeps the watermark above the reply bar that social apps draw over it.
 export const CARD_LAYOUTS = {
-  square: { height: 360, bottomInset: 0, horizonInset: -22, emoji: 34, title: 22, numeral: 84 },
-  story: { height: 640, bottomInset: 64, horizonInset: 70, emoji: 52, title: 28, numeral: 124 },
+  square: {
+    height: 360,
+    bottomInset: 0,
+    horizonInset: -22,
+    emoji: 34,
+    title: 22,
+    numeral: 84,
+    label: 16,
+  },
+  story: {
+    height: 640,
+    bottomInset: 64,
+    horizonInset: 70,
+    emoji: 52,
+    title: 28,
+    numeral: 124,
+    label: 20,
+  },
 };
 
 /** The width in points that is at least 1080 pixels. */

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import escapeHtml from 'escape-html';
 
-import { renderStyles } from './pageStyles';
+import { type FontId, renderStyles } from './pageStyles';
 import type { Locale } from '../../../../src/i18n/locale';
 import { renderSvg } from '../../../../src/theme/artwork';
 import type { EventLook } from '../../../../src/theme/eventLook';
@@ -16,7 +16,9 @@ export interface Page {
 interface DocumentParts {
   locale: Locale;
   theme: EventLook['theme'];
-  fontId: string;
+  fontId: FontId;
+  /** A WOFF2 file with the digits of the event's font. */
+  numeralFont?: Buffer;
   title: string;
   /** Markup, in which all text has been escaped. */
   headHtml?: string;
@@ -27,9 +29,17 @@ interface DocumentParts {
 
 // The page shows the frame that suits the viewport. Each leaves room for the buttons.
 const ARTWORK_FRAMES: ArtworkFrame[] = [
-  { idPrefix: 'portrait', layout: 'hero', width: 390, height: 760, bottomInset: 130 },
+  { idPrefix: 'portrait', layout: 'hero', width: 390, height: 844, bottomInset: 130 },
   { idPrefix: 'landscape', layout: 'hero', width: 900, height: 520, bottomInset: 40 },
 ];
+
+function renderArtwork(theme: EventLook['theme'], frame: ArtworkFrame): string {
+  const motionFrame = { ...frame, idPrefix: `${frame.idPrefix}Motion` };
+  const motionLayer = theme.renderMotionLayer
+    ? `<div class="motion">${renderSvg({ renderArtwork: theme.renderMotionLayer }, motionFrame)}</div>`
+    : '';
+  return `<div class="${frame.idPrefix}">${renderSvg(theme, frame)}${motionLayer}</div>`;
+}
 
 function getHashSource(text: string): string {
   return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
@@ -37,10 +47,8 @@ function getHashSource(text: string): string {
 
 export function renderDocument(parts: DocumentParts): Page {
   const { locale, theme, fontId, title, headHtml = '', bodyHtml, script } = parts;
-  const styles = renderStyles(theme, fontId);
-  const artwork = ARTWORK_FRAMES.map(
-    (frame) => `<div class="${frame.idPrefix}">${renderSvg(theme, frame)}</div>`,
-  );
+  const styles = renderStyles(theme, fontId, parts.numeralFont);
+  const artwork = ARTWORK_FRAMES.map((frame) => renderArtwork(theme, frame));
   const icon = renderSvg(theme, { idPrefix: 'icon', layout: 'tile', width: 64, height: 64 });
 
   return {
@@ -49,6 +57,7 @@ export function renderDocument(parts: DocumentParts): Page {
       `style-src ${getHashSource(styles)}`,
       `script-src ${script ? getHashSource(script) : "'none'"}`,
       'img-src data:',
+      'font-src data:',
       "base-uri 'none'",
       "form-action 'none'",
       "frame-ancestors 'none'",

@@ -4,6 +4,7 @@ import { getSharedAppearance } from '../../../../src/domain/sharing/publicEvent'
 import type { SharedView } from '../../../../src/domain/sharing/shareLink';
 import type { Locale } from '../../../../src/i18n/locale';
 import { getEventLook } from '../../../../src/theme/eventLook';
+import { EVENT_FONT_IDS } from '../../../../src/theme/typography';
 import { getLinkUrl, type ShareConfig } from '../shareConfig';
 import { getThemeImageName, THEME_IMAGE_SIZE } from '../themeImage';
 import { type CounterFields, createCounterView } from './counterView';
@@ -18,7 +19,7 @@ interface EventPageOptions {
   localeTag: string;
   nowMs: number;
   config: ShareConfig;
-  script: string;
+  readAsset(path: string): Buffer;
 }
 
 function renderPreviewTags({ slug, view, config }: EventPageOptions, description: string): string {
@@ -77,19 +78,21 @@ ${renderStoreLinks(options)}${view.watermark ? watermark : ''}
 
 /** The server counts in UTC. The script takes over in the viewer's time zone before first paint. */
 export function renderEventPage(options: EventPageOptions): Page {
-  const { view, locale, localeTag, nowMs, script } = options;
+  const { view, locale, localeTag, nowMs, readAsset } = options;
   const { title, emoji, targetAt, theme } = view.event;
   const data = getCounterData(targetAt, locale, localeTag);
   const counter = createCounterView(data, 'UTC');
+  const fontId = EVENT_FONT_IDS.find((id) => id === theme.fontId) ?? 'sans';
   const fields = counter.getFields(nowMs);
 
   return renderDocument({
     locale,
     // `theme` has already been checked against the owner's entitlement.
     theme: getEventLook(getSharedAppearance(theme), true).theme,
-    fontId: theme.fontId,
+    fontId,
+    numeralFont: readAsset(`fonts/${fontId}.woff2`),
     title: `${title} · Yonday`,
-    script,
+    script: readAsset('sharePage.js').toString(),
     // Chat apps keep a preview for days, so it has the date and not the counter.
     headHtml: renderPreviewTags(options, fields.date),
     bodyHtml: `<main>

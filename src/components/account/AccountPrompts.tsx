@@ -30,7 +30,7 @@ function ForeignEventsDialog({ uid, eventCount }: { uid: string; eventCount: num
       actions={[
         {
           label: t('account.signOut.remove'),
-          variant: 'danger',
+          variant: 'dangerText',
           onPress: () => resolveEvents(false),
         },
       ]}

@@ -18,7 +18,7 @@ export function SyncControls() {
         onPress={push.emitMessage}
       />
       <Row
-        icon="git-compare-outline"
+        icon="copy-outline"
         label="Add a conflict to the first event"
         trailing={null}
         onPress={() => runAction(() => loadSampleConflict(stores))}

@@ -33,6 +33,14 @@ async function addConflict(page: Page, key: RecordKey, changes: object): Promise
   await saveEdits(page, [createLosingEdit(record, changes, nowMs)]);
 }
 
+/** Resolves after the Conflict screen has closed. */
+async function chooseVersion(page: Page, label: string): Promise<void> {
+  const headings = page.getByRole('heading');
+  const title = await headings.filter({ visible: true }).first().innerText();
+  await press(page, label);
+  await headings.filter({ hasText: title }).waitFor({ state: 'detached' });
+}
+
 function setStatus(page: Page, status: Partial<SyncStatus>): Promise<void> {
   return page.evaluate((changes) => yonday.stores.sync.setState(changes), status);
 }
@@ -59,13 +67,13 @@ export const scenes: Scene[] = [
       await capture('sync-conflict');
       await saveEdits(page, [{ ...TRIP, content: {}, isDeleted: true }]);
       await capture('sync-conflict-deleted');
-      await press(page, 'Restore this version');
+      await chooseVersion(page, 'Restore this version');
 
       await saveEdits(page, [CAPSULE_EDIT]);
       await addConflict(page, CAPSULE_EDIT, { message: 'Remember the trams.' });
       await navigate(page, 'Conflict', { eventId: TRIP.id });
       await capture('sync-conflict-capsule');
-      await press(page, 'Keep this version');
+      await chooseVersion(page, 'Keep this version');
       await navigate(page, 'Conflict', { eventId: TRIP.id });
       await capture('sync-conflict-empty');
     },

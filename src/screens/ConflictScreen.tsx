@@ -57,9 +57,15 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Conflict'>) {
     );
   }
 
+  const { type } = conflict.losing;
   const expiryMs = toLocalMs(Date.parse(conflict.losingVersion.expiresAt), timeZone);
   return (
     <Screen key={conflict.losingVersion.id} title={t('conflict.title')}>
+      {(type === 'capsule' || type === 'reminder' || type === 'reset') && (
+        <AppText role="heading" variant="headline" isCentered>
+          {t(`conflict.subjects.${type}`, { title: conflict.event.title })}
+        </AppText>
+      )}
       <AppText variant="label" tone="textSecondary" isCentered>
         {t('conflict.explanation', { date: formatDate(expiryMs, 'weekdayDayMonth') })}
       </AppText>

@@ -28,6 +28,7 @@ export function createSyncStore(
   const pendingQueue = createPendingQueue(stores);
   let accountSync: AccountSync | null = null;
   let isStarted = false;
+  let pushRegistration: Promise<unknown> | undefined;
   let revisionListener: { uid: string; unsubscribe(): void } | null = null;
 
   return createStore<SyncState>((set, get) => {
@@ -68,7 +69,9 @@ export function createSyncStore(
           void current.pull(revision);
         }),
       };
-      services.push.register().catch((error) => logError('push.register', error));
+      pushRegistration ??= services.push
+        .register()
+        .catch((error) => logError('push.register', error));
     }
 
     return {

@@ -14,7 +14,7 @@ export function ConflictBanner({ eventId, message }: ConflictBannerProps) {
   const onPress = () => navigation.navigate('Conflict', { eventId });
   return (
     <Banner
-      icon="git-compare-outline"
+      icon="copy-outline"
       message={message}
       action={{ label: t('conflict.review'), onPress }}
     />

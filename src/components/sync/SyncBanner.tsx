@@ -37,5 +37,5 @@ export function SyncBanner() {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  container: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

@@ -17,11 +17,7 @@ export function SyncMark({ event, color }: SyncMarkProps) {
   if (!hasConflict && !notice) return null;
   return (
     <View testID={hasConflict ? 'conflict-mark' : 'pending-mark'}>
-      <Icon
-        name={hasConflict ? 'git-compare-outline' : 'cloud-upload-outline'}
-        size={17}
-        color={color}
-      />
+      <Icon name={hasConflict ? 'copy-outline' : 'cloud-upload-outline'} size={17} color={color} />
     </View>
   );
 }

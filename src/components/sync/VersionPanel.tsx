@@ -17,6 +17,11 @@ interface VersionPanelProps {
   onChoose(): void;
 }
 
+const CHOICE_LABELS = {
+  current: { active: 'conflict.keep', deleted: 'conflict.keepDeleted' },
+  losing: { active: 'conflict.restore', deleted: 'common.delete' },
+} as const;
+
 export function VersionPanel({ conflict, side, onChoose }: VersionPanelProps) {
   const styles = useStyles();
   const locale = useLocale();
@@ -59,7 +64,7 @@ export function VersionPanel({ conflict, side, onChoose }: VersionPanelProps) {
         </View>
       ))}
       <Button
-        label={t(isCurrent ? 'conflict.keep' : 'conflict.restore')}
+        label={t(CHOICE_LABELS[side][isDeleted ? 'deleted' : 'active'])}
         variant={isCurrent ? 'primary' : 'secondary'}
         onPress={onChoose}
       />

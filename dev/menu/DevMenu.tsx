@@ -17,7 +17,6 @@ import { DeviceControls } from './DeviceControls';
 import { PrivacyControls } from './PrivacyControls';
 import { RemindersControls } from './RemindersControls';
 import { SyncControls } from './SyncControls';
-import { WidgetsControls } from './WidgetsControls';
 
 export function DevMenu() {
   const stores = useStores();
@@ -63,7 +62,6 @@ export function DevMenu() {
           <BillingControls />
           <RemindersControls />
           <PrivacyControls />
-          <WidgetsControls />
         </Sheet>
       )}
     </>

@@ -21,6 +21,9 @@ export interface Landscape {
   starCount: number;
 }
 
+/** `starCount` applies to a square with this side, which has the area of a card. */
+const CARD_SIZE = 220;
+
 const round = (value: number) => Math.round(value * 10) / 10;
 
 function getProportions({ layout, width, height }: ArtworkFrame) {
@@ -70,7 +73,7 @@ function renderSun(frame: ArtworkFrame, { sun, sunX, sunElevation }: Landscape, 
 
 /** A low-discrepancy sequence spreads the stars evenly, and identically on every render. */
 function renderStars(frame: ArtworkFrame, { sun, starCount }: Landscape, horizonY: number) {
-  const count = frame.layout === 'hero' ? starCount * 2 : starCount;
+  const count = Math.round((starCount * Math.sqrt(frame.width * frame.height)) / CARD_SIZE);
   const stars = Array.from({ length: count }, (_, index) => {
     const x = frame.width * ((0.31 + index * 0.754878 + (index % 3) * 0.043) % 1);
     const y = horizonY * 0.85 * ((0.17 + index * 0.56984 + (index % 5) * 0.037) % 1);

@@ -56,3 +56,9 @@ export async function typeText(label, text) {
   fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
   await advanceTime();
 }
+
+/** Runs a change from outside React, such as a store action or a device override. */
+export async function applyChange(change) {
+  await act(async () => void (await change()));
+  await advanceTime();
+}

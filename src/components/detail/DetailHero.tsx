@@ -42,6 +42,7 @@ export function DetailHero({ event, look, topInset }: DetailHeroProps) {
   const detail = hasTodayMark
     ? locale.t('counter.today')
     : formatYearNumber(locale, event, occurrence);
+  const leavesRoomForSun = segment.amounts.length === 1 && segment.phase === 'counting';
   const nextUnit = COUNTER_UNITS[COUNTER_UNITS.indexOf(display.unit) + 1] ?? COUNTER_UNITS[0];
   const unitSwitch = {
     accessibilityHint: locale.t('detail.switchUnitHint'),
@@ -50,7 +51,11 @@ export function DetailHero({ event, look, topInset }: DetailHeroProps) {
 
   return (
     <View style={{ paddingTop: topInset }}>
-      <EventBackground look={look} layout="hero" bottomInset={radii.sheet} />
+      <EventBackground
+        look={look}
+        layout={leavesRoomForSun ? 'hero' : 'backdrop'}
+        bottomInset={radii.sheet}
+      />
       <View style={[columnStyles.column, styles.content]}>
         {event.emoji !== '' && (
           <AppText aria-hidden color={color} maxFontSizeMultiplier={1.2} style={styles.emoji}>

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
-  // Six weeks, so that the sheet keeps its height from month to month. The negative margin keeps
+  // Six weeks, so that the sheet keeps its height from month to month. The minimum width keeps
   // the days 44 points wide on a 320-point screen.
-  body: { minHeight: 292, marginHorizontal: -15 },
+  body: { minHeight: 292, width: '100%', minWidth: 310, alignSelf: 'center' },
 });

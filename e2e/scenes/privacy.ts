@@ -64,6 +64,8 @@ export const scenes: Scene[] = [
       await page.evaluate(async () => {
         for (let index = 0; index < 3; index++)
           await yonday.stores.achievements.getState().recordShare();
+        await yonday.stores.achievements.getState().checkProgress();
+        yonday.stores.achievements.setState({ celebrationQueue: [] });
       });
       await capture('badges');
       await navigate(page, 'Tabs', { screen: 'Home' });

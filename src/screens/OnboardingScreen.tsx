@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -27,6 +27,18 @@ export function OnboardingScreen() {
   const canRequest = useStore(notifications, (state) => state.permission === 'undetermined');
   const [stepIndex, setStepIndex] = useState(0);
   const Step = STEPS[stepIndex] ?? WelcomeStep;
+
+  // Android's back button returns to the previous step instead of leaving the app.
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || stepIndex === 0) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setStepIndex(stepIndex - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [stepIndex]),
+  );
 
   const finishOnboarding = () => settings.getState().update({ onboardingCompleted: true });
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,8 @@ const APP_NAME = 'Yonday';
 export const PREVIEW_OVERLAP = 64;
 /** Keeps the text above the sun and the ridges. */
 const LANDSCAPE_HEIGHT = 160;
+/** In a shorter window, the name gives way to the preview after the first step. */
+const MIN_FULL_HEIGHT = 760;
 
 interface OnboardingHeroProps {
   theme: EventTheme;
@@ -27,6 +29,8 @@ interface OnboardingHeroProps {
 export function OnboardingHero({ theme, onBack }: OnboardingHeroProps) {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = onBack !== undefined && height / fontScale < MIN_FULL_HEIGHT;
   const color = theme.textColor;
 
   return (
@@ -51,25 +55,28 @@ export function OnboardingHero({ theme, onBack }: OnboardingHeroProps) {
           )
         }
       />
-      <View style={styles.brand}>
-        <AppText variant="display" color={color} maxFontSizeMultiplier={1} style={styles.name}>
-          {APP_NAME}
-        </AppText>
-        <AppText color={color} isCentered>
-          {t('onboarding.tagline')}
-        </AppText>
-      </View>
+      {!isCompact && (
+        <View style={styles.brand}>
+          <AppText variant="display" color={color} maxFontSizeMultiplier={1} style={styles.name}>
+            {APP_NAME}
+          </AppText>
+          <AppText color={color} isCentered>
+            {t('onboarding.tagline')}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, paddingBottom: LANDSCAPE_HEIGHT },
+  hero: { flexGrow: 1, paddingBottom: PREVIEW_OVERLAP },
   brand: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: -sizes.header / 2,
+    marginBottom: LANDSCAPE_HEIGHT - PREVIEW_OVERLAP,
     paddingHorizontal: spacing.section,
     pointerEvents: 'none',
   },

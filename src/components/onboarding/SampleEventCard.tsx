@@ -1,9 +1,12 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 
 import { completeEventDraft } from '../../domain/records/event';
 import { addLocalDays, parseDate, toDate, toIsoInstant } from '../../domain/time/calendar';
 import { useDevice, useLocale } from '../../hooks/useStores';
+import { createStylesHook } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useTick';
+import { radii, spacing } from '../../theme/tokens';
 import { EventCard } from '../event/EventCard';
 
 export const SAMPLE_EMOJI = '✈️';
@@ -11,6 +14,7 @@ const SAMPLE_DAYS_AHEAD = 42;
 
 /** A live preview. The event is not saved. */
 export function SampleEventCard({ themeId }: { themeId: string }) {
+  const styles = useStyles();
   const title = useLocale().t('onboarding.sampleTitle');
   const timeZone = useDevice((device) => device.timeZone);
   const today = useToday();
@@ -24,5 +28,19 @@ export function SampleEventCard({ themeId }: { themeId: string }) {
     );
   }, [title, today, timeZone, themeId]);
 
-  return <EventCard event={event} />;
+  return (
+    <View style={styles.frame}>
+      <EventCard event={event} />
+    </View>
+  );
 }
+
+const useStyles = createStylesHook((palette) => ({
+  // Separates the card from the same artwork behind it.
+  frame: {
+    margin: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.card + spacing.xs,
+    backgroundColor: palette.background,
+  },
+}));

@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
+import { localesPlugin, nativeLocales } from './locales';
 import { privacyBlockedPermissions, privacyPlugins } from './privacy';
 import { remindersAndroidPermissions, remindersPlugins } from './reminders';
 import { getLinkConfig } from './sharing';
@@ -20,6 +21,7 @@ export function createAppConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
+    locales: nativeLocales,
     ios: {
       bundleIdentifier: APP_ID,
       appleTeamId: process.env.APPLE_TEAM_ID,
@@ -57,6 +59,7 @@ export function createAppConfig(): ExpoConfig {
         },
       ],
       'expo-web-browser',
+      localesPlugin,
       ...privacyPlugins,
       ...remindersPlugins,
       ...widgetPlugins,

@@ -7,6 +7,7 @@ import { createFakeCardCapture } from './fakeCardCapture';
 import type { FakeDevice } from './fakeDevice';
 import { createFakeFilePicker } from './fakeFilePicker';
 import { createFakeHaptics } from './fakeHaptics';
+import { createFakeLayoutDirection } from './fakeLayoutDirection';
 import { createFakeLiveActivities } from './fakeLiveActivities';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePush } from './fakePush';
@@ -19,6 +20,7 @@ import type { Services } from '../src/services/Services';
 export function createFakeServices(device: FakeDevice) {
   return {
     device,
+    layoutDirection: createFakeLayoutDirection(device),
     appInfo: fakeAppInfo,
     residualFiles: createFakeResidualFiles(),
     adSlot: createFakeAdSlot(),

@@ -17,6 +17,8 @@ export function PreviewFrame({ services, children }: PreviewFrameProps) {
   const webProps = { dir: isRightToLeft ? 'rtl' : 'ltr', lang: language };
   return (
     <View {...webProps} style={styles.frame}>
+      {/* On the web each text takes its direction from its first letter. */}
+      <style>{'[dir=rtl] [dir=auto] { direction: rtl }'}</style>
       {children}
     </View>
   );

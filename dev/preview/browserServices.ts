@@ -31,6 +31,8 @@ export async function createBrowserServices(): Promise<DevServices> {
     ...createFakeServices(device),
     ...emulatorServices,
     mediaStore: createCloudMediaStore(emulatorServices.backend),
+    // PreviewFrame changes the direction without a restart.
+    layoutDirection: { apply: () => 'applied', restartApp: async () => location.reload() },
     keyValueStore: AsyncStorage,
     cryptography: phoneCryptography,
     cardCapture: createPhoneCardCapture(),

@@ -19,6 +19,7 @@ interface AppProvidersProps {
 
 export function AppProviders({ baseStores, children }: AppProvidersProps) {
   const appearance = useStore(baseStores.settings, (settings) => settings.appearance);
+  const direction = useStore(baseStores.locale, (locale) => (locale.isRightToLeft ? 'rtl' : 'ltr'));
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
@@ -28,7 +29,10 @@ export function AppProviders({ baseStores, children }: AppProvidersProps) {
   useEffect(() => baseStores.device.getState().refresh(), [baseStores, calendars, locales]);
 
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: PALETTES[scheme].background }]}>
+    <GestureHandlerRootView
+      testID="root"
+      style={[styles.root, { direction, backgroundColor: PALETTES[scheme].background }]}
+    >
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

@@ -1,4 +1,4 @@
-import { I18n, useMakePlural as createPluralizer } from 'i18n-js';
+import { I18n } from 'i18n-js';
 import * as pluralRules from 'make-plural/plurals';
 
 import { englishBundle, loadBundle } from './bundles';
@@ -24,16 +24,22 @@ export type Translate = (key: TranslationKey, values?: TranslationValues) => str
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
-function createI18n(language: Language, ordinal: boolean): I18n {
+function getPluralRule(language: Language) {
+  return pluralRules[language === 'pt-PT' ? 'pt_PT' : (language.split('-')[0] as 'en')];
+}
+
+function createI18n(language: Language, isOrdinal: boolean): I18n {
   const i18n = new I18n(
-    Object.assign({ [DEFAULT_LANGUAGE]: englishBundle }, { [language]: loadBundle(language) }),
+    { [DEFAULT_LANGUAGE]: englishBundle },
     { locale: language, defaultLocale: DEFAULT_LANGUAGE, enableFallback: true },
   );
-  const pluralizer = pluralRules[language];
-  i18n.pluralization.register(
-    language,
-    createPluralizer({ pluralizer, ordinal, includeZero: false }),
-  );
+  i18n.translations[language] = loadBundle(language);
+  const selectCategory = getPluralRule(language);
+  // An English fallback lacks categories such as "few", and then uses "other".
+  i18n.pluralization.register(language, (_i18n, count) => [
+    selectCategory(count, isOrdinal),
+    'other',
+  ]);
   return i18n;
 }
 

@@ -15,6 +15,7 @@ import { TabNavigator } from './TabNavigator';
 import { AccountPrompts } from '../components/account/AccountPrompts';
 import { BadgeCelebration } from '../components/achievements/BadgeCelebration';
 import { NotificationRouter } from '../components/reminders/NotificationRouter';
+import { DirectionPrompt } from '../components/settings/DirectionPrompt';
 import { useBaseStores, useLocale, useSettings } from '../hooks/useStores';
 import { useIsDark, usePalette } from '../hooks/useTheme';
 
@@ -73,6 +74,7 @@ export function RootNavigator({ children }: { children?: ReactNode }) {
       </Stack.Navigator>
       <NotificationRouter />
       <AccountPrompts />
+      <DirectionPrompt />
       <BadgeCelebration />
       {children}
     </NavigationContainer>

@@ -15,6 +15,7 @@ import type { FileSharing } from './fileSharing/FileSharing';
 import type { Haptics } from './haptics/Haptics';
 import type { Keychain } from './keychain/Keychain';
 import type { KeyValueStore } from './keyValueStore/KeyValueStore';
+import type { LayoutDirection } from './layoutDirection/LayoutDirection';
 import type { LiveActivityService } from './liveActivities/LiveActivityService';
 import type { MediaStore } from './mediaStore/MediaStore';
 import type { Notifications } from './notifications/Notifications';
@@ -29,6 +30,7 @@ export interface Services {
   appInfo: AppInfo;
   residualFiles: ResidualFiles;
   device: Device;
+  layoutDirection: LayoutDirection;
   keychain: Keychain;
   keyValueStore: KeyValueStore;
   cryptography: Cryptography;

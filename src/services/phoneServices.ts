@@ -13,6 +13,7 @@ import { createPhoneFilePicker } from './filePicker/phoneFilePicker';
 import { phoneFileSharing } from './fileSharing/phoneFileSharing';
 import { phoneHaptics } from './haptics/phoneHaptics';
 import { phoneKeychain } from './keychain/phoneKeychain';
+import { phoneLayoutDirection } from './layoutDirection/phoneLayoutDirection';
 import { createPhoneLiveActivities } from './liveActivities/phoneLiveActivities';
 import { createPhoneNotifications } from './notifications/phoneNotifications';
 import { phonePhotoPicker } from './photoPicker/phonePhotoPicker';
@@ -30,6 +31,7 @@ export function createPhoneServices(): Omit<
   return {
     appInfo: phoneAppInfo,
     residualFiles: phoneResidualFiles,
+    layoutDirection: phoneLayoutDirection,
     device: createPhoneDevice(),
     keychain: phoneKeychain,
     keyValueStore: AsyncStorage,

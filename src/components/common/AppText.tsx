@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { I18nManager, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { usePalette } from '../../hooks/useTheme';
 import type { Palette } from '../../theme/tokens';
@@ -37,6 +37,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { includeFontPadding: false },
+  // In a right-to-left layout 'left' means the start, where a Latin title belongs too.
+  text: { includeFontPadding: false, textAlign: I18nManager.isRTL ? 'left' : 'auto' },
   centered: { textAlign: 'center' },
 });

@@ -38,7 +38,7 @@ export function CardCounter({ segment, look }: CardCounterProps) {
             </AppText>
           ))}
       </AppText>
-      <View style={styles.time}>
+      <View testID="counter-time" style={styles.time}>
         {listTimeParts(segment).map((part) => (
           <View key={part} style={styles.timePart}>
             <TimeDigits {...textProps} segment={segment} part={part} style={styles.digits} />

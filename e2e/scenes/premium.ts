@@ -19,7 +19,10 @@ async function configureStore(page: Page, config: Partial<FakeBillingConfig>) {
 }
 
 async function setSubscription(page: Page, status: FakeSubscriptionStatus) {
-  await page.evaluate((value) => yonday.services.billing.setStatus(value), status);
+  await page.evaluate(async (value) => {
+    yonday.services.billing.setStatus(value);
+    await yonday.stores.entitlement.getState().refresh();
+  }, status);
 }
 
 export const scenes: Scene[] = [

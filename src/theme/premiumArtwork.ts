@@ -118,8 +118,8 @@ export function renderGlass(frame: ArtworkFrame, { colors, orbs, frostedColors }
   const inset = 6;
   return (
     background +
-    renderCircle(frame, orbs[0], size * 0.42, `fill="${orbs[0].color}"`) +
-    renderCircle(frame, orbs[1], size * 0.32, `fill="${orbs[1].color}"`) +
+    renderGlow(frame, 'firstRim', orbs[0], size * 0.95) +
+    renderGlow(frame, 'secondRim', orbs[1], size * 0.7) +
     `<defs><clipPath id="${id}pane">${renderInsetRect(frame, inset, '')}</clipPath></defs>` +
     renderInsetRect(frame, inset, `fill="${colors[1]}"`) +
     `<g clip-path="url(#${id}pane)">${frostedOrbs}</g>` +

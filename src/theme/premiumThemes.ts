@@ -99,8 +99,8 @@ const THEME_BODIES = {
   aurora: createGradientTheme(['#2A1A9E', '#1663D6'], '#00826E'),
   orchid: createGradientTheme(['#3F1687', '#9127D9'], '#D6217F'),
   paper: createMinimalTheme('rings', {
-    color: '#FBF8F1',
-    lineColor: '#E0D8C6',
+    color: '#F7EFDD',
+    lineColor: '#DACDB0',
     textColor: INK,
     accentColor: '#857656',
   }),

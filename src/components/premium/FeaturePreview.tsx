@@ -120,7 +120,7 @@ export function FeaturePreview({ feature }: { feature: PremiumFeature | undefine
       );
     case 'widgets':
     case 'watermark':
-      return <TileFan event={event} themeIds={['rose', 'aurora', 'dune']} />;
+      return <TileFan event={event} themeIds={['dusk', 'aurora', 'rose']} />;
     default:
       return <TileFan event={event} themeIds={['magenta', 'ember', 'lagoon']} />;
   }
@@ -135,7 +135,7 @@ const FAN_POSITIONS = [
 const styles = StyleSheet.create({
   // The tiles tilt outwards, which mirroring the row would reverse.
   fan: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, direction: 'ltr' },
-  fanTile: { width: 86, borderRadius: radii.card, boxShadow: shadows.floating },
+  fanTile: { width: 96, maxWidth: '30%', borderRadius: radii.card, boxShadow: shadows.floating },
   panel: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -47,14 +47,16 @@ const styles = StyleSheet.create({
   tile: {
     width: '100%',
     aspectRatio: 1,
-    justifyContent: 'flex-end',
+    // The number is above, and the label below, a landscape's sun.
+    justifyContent: 'space-between',
+    paddingTop: 7,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  number: { fontSize: 30, lineHeight: 36 },
-  longNumber: { fontSize: 20, lineHeight: 28 },
+  number: { fontSize: 28, lineHeight: 34 },
+  longNumber: { fontSize: 18, lineHeight: 28 },
   label: { fontSize: 11, lineHeight: 14 },
-  icon: { position: 'absolute', top: spacing.md, end: spacing.md },
+  icon: { position: 'absolute', top: 14, end: spacing.md },
 });

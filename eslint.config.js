@@ -106,7 +106,14 @@ module.exports = defineConfig([
   },
   {
     // A `require` inside a function defers a module's evaluation until it is first needed.
-    files: ['src/navigation/**', 'src/i18n/bundles.ts', 'dev/index.tsx', ...TEST_FILES],
+    files: [
+      'src/navigation/**',
+      'src/i18n/bundles.ts',
+      'dev/index.tsx',
+      'e2e/support/Scene.ts',
+      'bench/runOne.ts',
+      ...TEST_FILES,
+    ],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -59,6 +59,18 @@ module.exports = {
     createPhoneProject('android'),
     createNodeProject('emulator', ['<rootDir>/**/*.emulator.test.ts']),
     createNodeProject('prebuild', ['<rootDir>/**/*.prebuild.test.ts']),
-    createNodeProject('browser', ['<rootDir>/e2e/**/*.test.ts']),
+    createNodeProject('browser', ['<rootDir>/e2e/**/*.test.ts'], {
+      // `page.evaluate` callbacks run in the page, where Babel's helpers do not exist.
+      transform: {
+        '\\.m?[jt]sx?$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
+        ],
+      },
+    }),
   ],
 };

@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -6,7 +5,8 @@ import type { Page } from 'playwright-core';
 
 import { launchPhoneBrowser } from './support/browser';
 import { buildPreview } from './support/preview';
-import type { Scene } from './support/Scene';
+import { SCENES } from './support/Scene';
+import { withVariant } from './support/variants';
 import { startEmulators } from '../dev/scripts/emulators';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../screenshots');
@@ -15,33 +15,28 @@ const SETTLE_MS = 350;
 
 const { values: options, positionals: sceneFilters } = parseArgs({
   allowPositionals: true,
-  options: { 'skip-build': { type: 'boolean' }, width: { type: 'string', default: '390' } },
+  options: {
+    'skip-build': { type: 'boolean' },
+    variants: { type: 'string', default: 'dark,light' },
+    width: { type: 'string', default: '390' },
+  },
 });
 
-async function loadScenes(): Promise<Scene[]> {
-  const directory = join(__dirname, 'scenes');
-  const modules = await Promise.all(
-    readdirSync(directory).map((name) => import(join(directory, name))),
-  );
-  return modules
-    .flatMap((module): Scene[] => module.scenes)
-    .filter(
-      ({ name }) =>
-        sceneFilters.length === 0 || sceneFilters.some((filter) => name.startsWith(filter)),
-    );
-}
-
 async function captureState(page: Page, stateName: string): Promise<void> {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${stateName}-${colorScheme}.png`) });
+  for (const variant of options.variants.split(',')) {
+    await withVariant(page, variant, async () => {
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${stateName}-${variant}.png`) });
+    });
   }
 }
 
 async function writeScreenshots(): Promise<void> {
   if (!options['skip-build']) buildPreview();
-  const scenes = await loadScenes();
+  const scenes = SCENES.filter(
+    ({ name }) =>
+      sceneFilters.length === 0 || sceneFilters.some((filter) => name.startsWith(filter)),
+  );
   const emulators = scenes.some((scene) => scene.needsEmulators)
     ? await startEmulators({ shouldSeedTestLogins: true })
     : null;

@@ -4,7 +4,7 @@ import { StoresContext, useBaseStores } from './useStores';
 import { getLimits } from '../domain/limits';
 import type { HapticKind } from '../services/haptics/Haptics';
 
-/** The only caller of the haptics service, so that the user's setting always applies. */
+/** Plays feedback according to the user's haptics setting and pattern. */
 export function useHaptics(): (kind: HapticKind) => void {
   const { services, settings, diagnostics } = useBaseStores();
   // Absent on the recovery screen.

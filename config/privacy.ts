@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { englishBundle } from '../src/i18n/bundles';
+
 export const privacyPlugins: NonNullable<ExpoConfig['plugins']> = [
-  ['expo-local-authentication', { faceIDPermission: 'Yonday uses Face ID to unlock your events.' }],
+  ['expo-local-authentication', { faceIDPermission: englishBundle.permissionPrompts.faceId }],
 ];
 
 /** expo-screen-capture declares this to detect screenshots, which the app does not do. */

@@ -30,7 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
         <Row
           icon="archive-outline"
-          label={t('settings.backup')}
+          label={t('backup.title')}
           onPress={() => navigation.navigate('Backup')}
         />
         <Row

@@ -1,6 +1,7 @@
 import { eraseLocalData } from './eraseLocalData';
 import { queuedReports } from './reportStore';
 import { signInTestUser } from '../../tests/support/fakeCloud';
+import { addReminder } from '../../tests/support/reminders';
 import { createTestServices } from '../../tests/support/testServices';
 import { addEvent, launchStores, openStores } from '../../tests/support/testStores';
 import { listAllRecords } from '../domain/records/recordTables';
@@ -30,19 +31,23 @@ test('photos and residual files are removed', async () => {
 test('scheduled reminders are cancelled', async () => {
   const stores = await launchStores();
   stores.services.device.setPermission('notifications', 'granted');
-  const content = {
-    eventId: await addEvent(stores),
-    offsetMinutes: 60,
-    soundId: null,
-    enabled: true,
-  };
-  await stores.records.getState().save([{ type: 'reminder', id: 'reminder', content }]);
+  await addReminder(stores, await addEvent(stores));
   await stores.notifications.getState().reschedule();
   expect(await stores.services.notifications.listScheduled()).toHaveLength(1);
 
   await eraseLocalData(stores);
 
   expect(await stores.services.notifications.listScheduled()).toEqual([]);
+});
+
+test('live activities end', async () => {
+  const stores = await launchStores();
+  await stores.liveActivities.getState().startActivity(await addEvent(stores));
+  expect(await stores.services.liveActivities.listIds()).toHaveLength(1);
+
+  await eraseLocalData(stores);
+
+  expect(await stores.services.liveActivities.listIds()).toEqual([]);
 });
 
 test('queued reports and the log are removed', async () => {

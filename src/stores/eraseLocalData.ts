@@ -24,6 +24,7 @@ export async function eraseLocalData(stores: Stores): Promise<void> {
   await stores.notifications.getState().reschedule();
   await services.notifications.dismissDelivered();
   await stores.widgets.getState().refresh();
+  await stores.liveActivities.getState().reconcile();
 
   // Last, so that the app lock and hidden titles stay in effect until the content is gone.
   await diagnostics.getState().clearLog();

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { LanguageRow } from './LanguageRow';
 import { APPEARANCES } from '../../domain/settings';
 import { useLocale, useSettings } from '../../hooks/useStores';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { PickerRow } from '../common/PickerRow';
+import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
 
@@ -14,6 +17,7 @@ const APPEARANCE_ICONS = {
 
 export function GeneralSection() {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const selectedAppearance = useSettings((settings) => settings.appearance);
   const areHapticsOn = useSettings((settings) => settings.hapticsOn);
   const updateSettings = useUpdateSettings();
@@ -29,6 +33,11 @@ export function GeneralSection() {
         getLabel={(appearance) => t(`settings.appearances.${appearance}`)}
         getIcon={(appearance) => APPEARANCE_ICONS[appearance]}
         onChange={(appearance) => updateSettings({ appearance })}
+      />
+      <Row
+        icon="color-palette-outline"
+        label={t('themes.title')}
+        onPress={() => navigation.navigate('Themes')}
       />
       <SwitchRow
         icon="radio-outline"

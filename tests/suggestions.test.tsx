@@ -71,6 +71,7 @@ test('the calendar is read on return from the system settings', async () => {
 
 test('a failed read can be retried', async () => {
   const services = createCalendarServices();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   services.calendar.contents.isUnreadable = true;
   await renderSuggestions({ services });
   services.calendar.contents.isUnreadable = false;

@@ -3,6 +3,7 @@ import { Section } from '../components/common/Section';
 import { EventCard } from '../components/event/EventCard';
 import { EventGate } from '../components/event/EventGate';
 import { MilestoneNotificationRow } from '../components/reminders/MilestoneNotificationRow';
+import { NotificationBanner } from '../components/reminders/NotificationBanner';
 import { ReminderList } from '../components/reminders/ReminderList';
 import type { EventRecord } from '../domain/records/recordTypes';
 import type { ReminderDraft } from '../domain/records/reminder';
@@ -20,6 +21,7 @@ function EventReminders({ event }: { event: EventRecord }) {
   const reminders = useEventChildren('reminder', event.id);
   const display = useEventDisplay(event.id);
   const schedule = useCounterSchedule(event);
+  const hasNotifications = display.notifiesMilestones || reminders.some(({ enabled }) => enabled);
   const emptySave = { eventId: event.id, content: {}, savedReminders: [], removedReminderIds: [] };
 
   function saveReminder(reminder: ReminderDraft) {
@@ -37,6 +39,7 @@ function EventReminders({ event }: { event: EventRecord }) {
   return (
     <Screen title={t('reminders.title')}>
       <EventCard event={event} schedule={schedule} unitChoice={display} />
+      {hasNotifications && <NotificationBanner />}
       <ReminderList
         event={event}
         reminders={reminders}

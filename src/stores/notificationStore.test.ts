@@ -225,11 +225,11 @@ describe('automatic runs', () => {
     expect(toFireTimes(notifications.listPending())).toEqual(['2027-01-21T06:15:00.000Z']);
   });
 
-  test('a change of language rewrites scheduled notifications', async () => {
-    const { stores, notifications } = await setUpStarted();
-    await stores.settings.getState().update({ language: 'de' });
+  test('a change of locale rewrites scheduled notifications', async () => {
+    const { device, notifications } = await setUpStarted();
+    device.overrides.setState({ languageTags: ['en-US'] });
     await flushTimers();
-    expect(notifications.listPending()[0].body).toContain('22. Jan');
+    expect(notifications.listPending()[0].body).toContain('Jan 22');
   });
 
   test('hiding titles removes the title and emoji from scheduled payloads', async () => {

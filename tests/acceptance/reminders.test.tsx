@@ -147,6 +147,7 @@ describe('the list', () => {
 
   test('a failed save keeps the sheet open with its input', async () => {
     const { databaseFile } = await renderReminders();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     databaseFile.sqlite.pragma('query_only = true');
     await enterCustomOffset('5', 'Hours');
     expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
@@ -165,11 +166,11 @@ describe('the list', () => {
   test('the Editor stores a reminder only when the event is saved', async () => {
     const { navigate, listReminders } = await renderReminders();
     await navigate('EventEditor', { eventId: TRIP.id });
-    await press('1 week before');
+    await press('At the time');
     expect(listReminders()).toEqual([]);
 
     await press('Save');
-    expect(listReminders()).toMatchObject([{ offsetMinutes: 10_080 }]);
+    expect(listReminders()).toMatchObject([{ offsetMinutes: 0 }]);
   });
 
   test('the milestone switch schedules the next milestone', async () => {
@@ -178,6 +179,13 @@ describe('the list', () => {
     await advanceTime(RESCHEDULE_MS);
     expect(toFireTimes(notifications.listPending())[0]).toBe('2027-01-15T17:00:00.000Z');
   });
+});
+
+test('Detail summarises the enabled reminders', async () => {
+  const { stores, navigate } = await renderReminders({ prepare: addDayBeforeReminder });
+  await act(() => addReminder(stores, TRIP.id, { offsetMinutes: 0 }));
+  await navigate('EventDetail', { eventId: TRIP.id });
+  expect(screen.getByRole('button', { name: 'Reminders, 1 day before, +1' })).toBeOnTheScreen();
 });
 
 describe('a tap on a notification', () => {

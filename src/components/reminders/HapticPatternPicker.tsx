@@ -13,7 +13,7 @@ interface HapticPatternPickerProps {
 }
 
 const PATTERN_ICONS: Record<HapticPattern, IconName> = {
-  standard: 'radio-button-on-outline',
+  standard: 'pulse-outline',
   soft: 'cloud-outline',
   crisp: 'flash-outline',
   heartbeat: 'heart-outline',

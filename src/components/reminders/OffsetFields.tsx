@@ -1,3 +1,4 @@
+import { ChipGrid } from './ChipGrid';
 import {
   getMaxOffsetCount,
   listPresetOffsets,
@@ -10,7 +11,6 @@ import { useLocale } from '../../hooks/useStores';
 import { formatOffset } from '../../i18n/reminderText';
 import type { TranslationKey } from '../../i18n/translate';
 import { Chip } from '../common/Chip';
-import { ChipGroup } from '../common/ChipGroup';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { TextField } from '../common/TextField';
 
@@ -47,7 +47,7 @@ export function OffsetFields({ allDay, input, onChange }: OffsetFieldsProps) {
 
   return (
     <>
-      <ChipGroup radioLabel={t('reminders.when')}>
+      <ChipGrid radioLabel={t('reminders.when')}>
         {listPresetOffsets(allDay).map((preset) => (
           <Chip
             key={preset}
@@ -63,7 +63,7 @@ export function OffsetFields({ allDay, input, onChange }: OffsetFieldsProps) {
           isSelected={input.isCustom}
           onPress={() => onChange({ ...input, isCustom: true })}
         />
-      </ChipGroup>
+      </ChipGrid>
       {input.isCustom && (
         <>
           <TextField

@@ -1,17 +1,16 @@
 import { useState } from 'react';
 
-import { NotificationBanner } from './NotificationBanner';
+import { ChipGrid } from './ChipGrid';
 import { PermissionPrompts } from './PermissionPrompts';
 import { ReminderRow } from './ReminderRow';
 import { ReminderSheet } from './ReminderSheet';
 import type { EventContent } from '../../domain/records/event';
 import type { ReminderDraft } from '../../domain/records/reminder';
-import { DAY_MINUTES, listPresetOffsets, WEEK_MINUTES } from '../../domain/reminders/offsets';
+import { DAY_MINUTES, listPresetOffsets } from '../../domain/reminders/offsets';
 import { useAction } from '../../hooks/useAction';
 import { useLocale, useSettings, useStores } from '../../hooks/useStores';
 import { formatOffset, formatTimeOfDay } from '../../i18n/reminderText';
 import { Chip } from '../common/Chip';
-import { ChipGroup } from '../common/ChipGroup';
 import { Row } from '../common/Row';
 import { Section, SectionBlock } from '../common/Section';
 
@@ -25,7 +24,7 @@ interface ReminderListProps {
 }
 
 /** Offered for a single tap while the event has no reminder. */
-const SHORTCUT_OFFSETS = [0, DAY_MINUTES, WEEK_MINUTES];
+const SHORTCUT_OFFSETS = [0, DAY_MINUTES];
 
 export function ReminderList({ title, event, reminders, onSave, onRemove }: ReminderListProps) {
   const locale = useLocale();
@@ -73,7 +72,6 @@ export function ReminderList({ title, event, reminders, onSave, onRemove }: Remi
 
   return (
     <>
-      {reminders.some((reminder) => reminder.enabled) && <NotificationBanner />}
       <Section title={title} footnote={event.allDay ? allDayNote : undefined}>
         {[...reminders]
           .sort((first, second) => second.offsetMinutes - first.offsetMinutes)
@@ -86,10 +84,10 @@ export function ReminderList({ title, event, reminders, onSave, onRemove }: Remi
               onEnabledChange={(enabled) => saveReminder({ ...reminder, enabled })}
             />
           ))}
-        <Row icon="add" label={t('reminders.add')} onPress={openNewReminder} />
+        <Row icon="add" label={t('reminders.add')} trailing={null} onPress={openNewReminder} />
         {reminders.length === 0 && (
           <SectionBlock>
-            <ChipGroup>
+            <ChipGrid>
               {SHORTCUT_OFFSETS.map((offset) => (
                 <Chip
                   key={offset}
@@ -97,7 +95,7 @@ export function ReminderList({ title, event, reminders, onSave, onRemove }: Remi
                   onPress={() => saveReminder(createReminder(offset))}
                 />
               ))}
-            </ChipGroup>
+            </ChipGrid>
           </SectionBlock>
         )}
       </Section>

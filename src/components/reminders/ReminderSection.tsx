@@ -1,3 +1,4 @@
+import { NotificationBanner } from './NotificationBanner';
 import { ReminderList } from './ReminderList';
 import type { EventContent } from '../../domain/records/event';
 import type { ReminderDraft } from '../../domain/records/reminder';
@@ -20,12 +21,15 @@ export function ReminderSection({ event, reminders, onChange }: ReminderSectionP
   }
 
   return (
-    <ReminderList
-      title={t('reminders.title')}
-      event={event}
-      reminders={reminders}
-      onSave={saveReminder}
-      onRemove={(removed) => onChange(reminders.filter(({ id }) => id !== removed.id))}
-    />
+    <>
+      {reminders.some((reminder) => reminder.enabled) && <NotificationBanner />}
+      <ReminderList
+        title={t('reminders.title')}
+        event={event}
+        reminders={reminders}
+        onSave={saveReminder}
+        onRemove={(removed) => onChange(reminders.filter(({ id }) => id !== removed.id))}
+      />
+    </>
   );
 }

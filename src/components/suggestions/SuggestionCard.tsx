@@ -39,7 +39,7 @@ export function SuggestionCard({ suggestion, onAccept, onDismiss }: SuggestionCa
   });
   const offsetsText = suggestion.proposedOffsets
     .map((offset) => formatOffset(locale, offset, allDay))
-    .reduce((first, second) => t('common.list', { first, second }));
+    .reduce((text, detail) => t('reminders.withDetail', { text, detail }));
   const getSpokenLabel = (label: string) => t('common.labelWithValue', { label, value: title });
 
   return (

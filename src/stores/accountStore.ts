@@ -24,12 +24,12 @@ export const foreignEventsKeptBy = defineDeviceValue(
   null,
 );
 
-export interface LocalDataChoice {
+interface LocalDataChoice {
   /** Whether the account's records stay on this device. */
   shouldKeepEvents: boolean;
 }
 
-export interface AccountState {
+interface AccountState {
   /** Set only after the records with no owner have been adopted. */
   user: AuthUser | null;
   /** False until the persisted login has been read. */

@@ -32,7 +32,7 @@ export function requireAuth({ auth }: CallableRequest): NonNullable<CallableRequ
 }
 
 /** Google's front end appends the client's address; earlier entries come from the client. */
-export function getIpAddress(request: CallableRequest['rawRequest']): string {
+function getIpAddress(request: CallableRequest['rawRequest']): string {
   return request.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? request.ip ?? 'unknown';
 }
 

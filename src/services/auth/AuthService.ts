@@ -1,5 +1,5 @@
 export type IdentityProviderName = 'apple' | 'google';
-export type ProviderName = 'password' | IdentityProviderName;
+type ProviderName = 'password' | IdentityProviderName;
 
 export interface AuthUser {
   uid: string;

@@ -1,6 +1,6 @@
 import type { IdentityProviderName } from './AuthService';
 
-export interface Authorization {
+interface Authorization {
   idToken: string;
   /** The ID token's `nonce` claim is the SHA-256 hash of this value. */
   rawNonce: string;

@@ -100,6 +100,9 @@ export const scenes: Scene[] = [
       await waitUntilSynced(page);
       await capture('sync-settings');
       await saveEdits(page, [CAPSULE_EDIT]);
+      await page.waitForFunction(
+        () => 'capsule:capsule' in yonday.stores.sync.getState().rejectedEdits,
+      );
       await capture('sync-settings-rejected');
     },
   },

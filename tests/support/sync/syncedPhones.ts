@@ -10,7 +10,11 @@ export const EVENT_ID = 'trip';
 
 export function createConnectedServices(server, options) {
   const services = createTestServices(options);
-  Object.assign(services.backend.handlers, server.handlers);
+  Object.assign(services.backend.handlers, server.handlers, {
+    // The other functions that a signed-in app calls at launch.
+    getEntitlement: () => ({ premium: false, productId: null, expiresAt: null }),
+    listShareLinks: () => ({ links: [] }),
+  });
   services.auth.setUser(TEST_USER);
   return services;
 }

@@ -50,6 +50,8 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: './**', group: 'sibling', position: 'after' }],
+          distinctGroup: false,
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -37,7 +37,9 @@ function listTextBoxes(root) {
 
 function measureContrast(image, { left, right, top, bottom, color }) {
   const contrasts = [];
-  for (let y = Math.ceil(top); y < bottom; y += 2) {
+  // A line box is taller than its glyphs.
+  const inset = (bottom - top) / 6;
+  for (let y = Math.ceil(top + inset); y < bottom - inset; y += 2) {
     for (let x = Math.ceil(left); x < right; x += 2) {
       const [r, g, b] = image.data.subarray(4 * (y * image.width + x));
       contrasts.push(getContrast(color, colord({ r, g, b }).toHex()));

@@ -6,6 +6,8 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
   if (await page.evaluate(() => !('axe' in globalThis))) await page.evaluate(axe.source);
   const { violations } =
     await page.evaluate<axe.AxeResults>(`axe.run({ resultTypes: ['violations'], rules: {
+    // A counter is spoken as a sentence, and a row's description as a hint, not as drawn.
+    'label-content-name-mismatch': { enabled: false },
     // A phone's scroll views need no keyboard focus.
     'scrollable-region-focusable': { enabled: false },
   } })`);

@@ -4,7 +4,8 @@ import { PNG } from 'pngjs';
 
 import { loadSampleEvents, navigate, press } from '../support/actions';
 import { launchPhoneBrowser } from '../support/browser';
-import { createLink, signUp, subscribe } from '../support/sharing';
+import { createLink, subscribe } from '../support/sharing';
+import { signUp } from '../support/sync';
 
 let browser;
 beforeAll(async () => {

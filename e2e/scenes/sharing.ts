@@ -1,6 +1,7 @@
 import { loadSampleEvents, navigate, press, scrollToEnd } from '../support/actions';
 import type { Scene } from '../support/Scene';
-import { createLink, setOnline, signUp, subscribe } from '../support/sharing';
+import { createLink, subscribe } from '../support/sharing';
+import { setOnline, signUp } from '../support/sync';
 
 export const scenes: Scene[] = [
   {

@@ -43,7 +43,11 @@ export function createShareStore(
   const requests = createLinkRequests(stores);
   const enqueue = createTaskQueue();
   const undoableEventIds = new Set<string>();
-  const getUserId = () => account.getState().user?.uid;
+
+  async function readUserId() {
+    await account.getState().refresh();
+    return account.getState().user?.uid;
+  }
 
   function queueRevocations(shouldRevoke: (link: StoredLink) => boolean) {
     return requests.updateLinks((links) =>
@@ -56,8 +60,7 @@ export function createShareStore(
 
   async function exchangeChanges({ shouldPull }: { shouldPull: boolean }) {
     if (shouldPull) await queueRevocations(isEventDeleted);
-    await account.getState().refresh();
-    const ownerId = getUserId();
+    const ownerId = await readUserId();
     if (!ownerId || !device.getState().isOnline) return;
 
     if (shouldPull) {
@@ -151,7 +154,7 @@ export function createShareStore(
 
     createLink: (eventId) =>
       enqueue(async () => {
-        const ownerId = getUserId();
+        const ownerId = await readUserId();
         if (!ownerId) throw new Error(`Creating a link for event ${eventId} needs an account`);
         // The server decides the watermark, so it must know of a purchase that was just made.
         await entitlement.getState().refresh();

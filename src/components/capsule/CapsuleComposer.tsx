@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NotificationBanner } from '../reminders/NotificationBanner';
 import { PhotoStrip } from './PhotoStrip';
 import { useCapsuleForm } from './useCapsuleForm';
 import { MAX_CAPSULE_MESSAGE_LENGTH } from '../../domain/records/capsule';
@@ -91,6 +92,7 @@ export function CapsuleComposer({ event, onSealed }: CapsuleComposerProps) {
         />
       </Section>
       <FieldError message={errors.unlockAt?.message} />
+      <NotificationBanner />
       <DiscardGuard hasChanges={hasChanges} />
       {isConfirming && (
         <Dialog

@@ -10,7 +10,7 @@ import { setSoundChannel, updateSchedule } from './notifications/updateSchedule'
 /** Lets the UI draw a launch or a save first, and joins a burst of edits into one run. */
 const RESCHEDULE_DELAY_MS = 300;
 
-export interface NotificationState {
+interface NotificationState {
   /** Unless it is granted, reminders are disabled on this device. Their records do not change. */
   permission: PermissionStatus;
   /** False if Android may deliver reminders up to an hour late. */

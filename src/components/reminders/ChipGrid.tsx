@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../common/ChipGroup';
 
-/** Chips in two columns of equal width, so that labels of similar length are easy to scan. */
+/** Chips in two columns. One whose label is too long for a column takes a whole row. */
 export function ChipGrid({ radioLabel, children }: { radioLabel?: string; children: ReactNode }) {
   return (
     <ChipGroup radioLabel={radioLabel}>
@@ -15,5 +15,5 @@ export function ChipGrid({ radioLabel, children }: { radioLabel?: string; childr
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: '40%', justifyContent: 'center' },
+  cell: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
 });

@@ -29,7 +29,7 @@ export interface ScheduledNotification extends Pick<
 }
 
 /** On Android a sound belongs to a channel, whose name the system settings show. */
-export interface NotificationChannel {
+interface NotificationChannel {
   soundId: SoundId | null;
   name: string;
 }

@@ -24,7 +24,7 @@ export const liveActivitiesValue = defineDeviceValue<LiveActivity[]>(
 
 export type StartResult = 'started' | 'denied' | 'limitReached';
 
-export interface LiveActivityState {
+interface LiveActivityState {
   startActivity(eventId: string): Promise<StartResult>;
   stopActivity(eventId: string): Promise<void>;
   /** Makes the system's activities and the stored ones agree, and updates them. Never rejects. */

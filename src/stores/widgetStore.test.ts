@@ -17,6 +17,8 @@ function waitForWrite({ services }) {
   return new Promise((resolve) => services.widgets.files.subscribe(resolve));
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('writing', () => {
   test('writes from stores that were not started, as the background task does', async () => {
     const stores = await openStores();
@@ -49,9 +51,9 @@ describe('writing', () => {
       '"title":"Event"',
     ],
     [
-      'a language change',
-      ({ settings }) => settings.getState().update({ language: 'ar' }),
-      '"isRightToLeft":true',
+      'a locale change',
+      ({ services }) => services.device.overrides.setState({ languageTags: ['en-US'] }),
+      'Jan 22',
     ],
     [
       'a zone change',
@@ -73,6 +75,19 @@ describe('writing', () => {
     stores.services.device.overrides.setState({ isForeground: false });
     await new Promise(setImmediate);
     expect(getFiles(stores).json).toContain('Lisbon');
+  });
+
+  test('spreads the timeline of an edited event over many tasks', async () => {
+    jest.useFakeTimers();
+    const stores = await openStores();
+    await addWidget(stores, 'a');
+    await addEvent(stores, { id: 'a', title: 'Lisbon' });
+    const stop = stores.widgets.getState().start();
+
+    let taskCount = 0;
+    for (; jest.getTimerCount() > 0; taskCount += 1) jest.runOnlyPendingTimers();
+    stop();
+    expect(taskCount).toBeGreaterThan(30);
   });
 
   test('counts from the latest reset', async () => {

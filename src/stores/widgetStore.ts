@@ -3,13 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreStores, Stores } from './Stores';
 import type { WidgetConfig } from '../domain/records/widgetConfig';
 import { createTaskQueue } from '../domain/taskQueue';
-import { buildSnapshot } from './widgets/buildSnapshot';
+import { buildSnapshot, cacheTimelines } from './widgets/buildSnapshot';
 import { listDisplaySources, readDisplayContext } from './widgets/displayedEvent';
 import { startAutoRefresh } from './widgets/startAutoRefresh';
 import type { WidgetImage } from '../domain/widgets/snapshot';
 import { canAddWidgetConfig, listWidgetConfigs } from '../domain/widgets/widgetConfigs';
 
-export interface WidgetState {
+interface WidgetState {
   /** Whether the latest refresh failed, so that placed widgets may be out of date. */
   hasFailed: boolean;
   canAddConfig(): boolean;
@@ -33,6 +33,14 @@ export function createWidgetStore(stores: CoreStores & Pick<Stores, 'entitlement
     if (image.photo && !photoBytes) return false;
     await services.widgets.writeImage(image, photoBytes);
     return true;
+  }
+
+  function* prepareSnapshot(): Generator<void> {
+    try {
+      yield* cacheTimelines(readDisplayContext(stores), clock.getNowMs());
+    } catch (error) {
+      diagnostics.getState().logError('widgets.prepare', error);
+    }
   }
 
   async function publishSnapshot(): Promise<void> {
@@ -83,6 +91,12 @@ export function createWidgetStore(stores: CoreStores & Pick<Stores, 'entitlement
       }
     },
 
-    start: () => startAutoRefresh(device, [...listDisplaySources(stores), photos], get().refresh),
+    start: () =>
+      startAutoRefresh(
+        device,
+        [...listDisplaySources(stores), photos],
+        get().refresh,
+        prepareSnapshot,
+      ),
   }));
 }

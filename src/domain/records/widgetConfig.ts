@@ -15,8 +15,8 @@ export const widgetConfigSchema = z.object({
 });
 
 export type WidgetSize = (typeof WIDGET_SIZES)[number];
-export type WidgetConfigContent = z.infer<typeof widgetConfigSchema>;
-export type WidgetConfig = WidgetConfigContent & { id: string };
+
+export type WidgetConfig = z.infer<typeof widgetConfigSchema> & { id: string };
 
 export function isLockScreenSize(size: WidgetSize): size is 'lockInline' | 'lockRect' {
   return size === 'lockInline' || size === 'lockRect';

@@ -4,9 +4,7 @@ import type { ProgressRange } from './snapshot';
 import { HOUR_MS } from '../time/localTime';
 
 /** iOS ends an activity after 8 hours. Android has no limit, and is given the same. */
-export const LIVE_ACTIVITY_HOURS = 8;
-
-export const LIVE_ACTIVITY_DURATION_MS = LIVE_ACTIVITY_HOURS * HOUR_MS;
+export const LIVE_ACTIVITY_DURATION_MS = 8 * HOUR_MS;
 
 export const liveActivitySchema = z.object({
   id: z.string(),

@@ -44,7 +44,7 @@ export interface CounterTimeline {
   periods: TimelinePeriod[];
 }
 
-export interface WidgetLook {
+interface WidgetLook {
   /** Drawn if the image is missing. */
   colors: [string, string];
   textColor: string;

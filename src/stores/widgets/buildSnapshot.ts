@@ -19,6 +19,7 @@ import {
   type WidgetShape,
   type WidgetSnapshot,
 } from '../../domain/widgets/snapshot';
+import { listWidgetConfigs } from '../../domain/widgets/widgetConfigs';
 
 const SHAPES = Object.keys(WIDGET_FRAMES) as WidgetShape[];
 
@@ -31,7 +32,11 @@ export interface SnapshotBuild {
 // Records are immutable, so a save rebuilds the timeline only of the event that it changed.
 const timelineCache = new WeakMap<EventRecord, { inputs: unknown[]; timeline: CounterTimeline }>();
 
-function getTimeline(context: DisplayContext, event: EventRecord, nowMs: number): CounterTimeline {
+function* loadTimeline(
+  context: DisplayContext,
+  event: EventRecord,
+  nowMs: number,
+): Generator<void, CounterTimeline> {
   const { tables, locale, deviceTimeZone } = context;
   const schedule = getCounterSchedule(event, getEventChildren(tables, 'reset', event.id));
   const display = tables.eventDisplay.get(event.id) ?? DEFAULT_EVENT_DISPLAY;
@@ -41,9 +46,39 @@ function getTimeline(context: DisplayContext, event: EventRecord, nowMs: number)
   const cached = timelineCache.get(event);
   if (cached && shallowEqual(cached.inputs, inputs)) return cached.timeline;
 
-  const timeline = buildTimeline({ event, schedule, display, locale, deviceTimeZone, todayMs });
+  const timeline = yield* buildTimeline({
+    event,
+    schedule,
+    display,
+    locale,
+    deviceTimeZone,
+    todayMs,
+  });
   timelineCache.set(event, { inputs, timeline });
   return timeline;
+}
+
+function getTimeline(context: DisplayContext, event: EventRecord, nowMs: number): CounterTimeline {
+  const steps = loadTimeline(context, event, nowMs);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** Fills the cache in small steps, after which `buildSnapshot` is quick. */
+export function* cacheTimelines(context: DisplayContext, nowMs: number): Generator<void> {
+  for (const { eventId } of listWidgetConfigs(context.tables)) {
+    const event = context.tables.event.get(eventId);
+    if (event) yield* loadTimeline(context, event, nowMs);
+  }
+}
+
+/** Whether the coming week has a ring, a timer, a text or a number of more than two digits. */
+function hasWideHeadline({ periods }: CounterTimeline): boolean {
+  return periods
+    .flatMap(({ hasRing, segments }) => segments.map(({ amounts }) => ({ hasRing, amounts })))
+    .slice(0, 7)
+    .some(({ hasRing, amounts: [amount] }) => hasRing || !amount || amount.number.length > 2);
 }
 
 function buildWidget(
@@ -53,9 +88,12 @@ function buildWidget(
   timeline: CounterTimeline | null,
 ): { widget: SnapshotWidget; images: WidgetImage[] } {
   const { title, emoji, url, look } = getDisplayedEvent(context, event, config.themeId);
-  const hasRing = timeline?.periods[0]?.hasRing ?? false;
+  const imageOptions = {
+    hasWideHeadline: timeline !== null && hasWideHeadline(timeline),
+    isRightToLeft: context.locale.isRightToLeft,
+  };
   // Any configuration can appear in any shape, through the picker, a resize or the "next" button.
-  const images = timeline ? SHAPES.map((shape) => describeImage(look, shape, hasRing)) : [];
+  const images = timeline ? SHAPES.map((shape) => describeImage(look, shape, imageOptions)) : [];
   const widget = {
     id: config.id,
     title,

@@ -21,7 +21,7 @@ const DAYS_AFTER_TODAY = 402;
 /** A date further away than this is shown with its year. */
 const MAX_DAYS_WITHOUT_YEAR = 364;
 
-export interface TimelineInput {
+interface TimelineInput {
   event: EventContent;
   schedule: EventSchedule;
   display: EventDisplay;
@@ -51,11 +51,13 @@ export function formatCountedDate(
 function createPeriod(input: TimelineInput, segment: UnitSegment, startMs: number): TimelinePeriod {
   const countsDown = segment.direction === 'countdown';
   const progress = getProgressRange(input.event, input.schedule, segment, startMs);
+  // Several units, such as years, months and days, do not fit inside a ring.
+  const fitsRing = progress !== null && input.display.unit === 'days';
   return {
     countsDown,
     dateText: formatCountedDate(input, segment),
     progress,
-    hasRing: progress !== null && (!countsDown || input.display.progressStyle === 'ring'),
+    hasRing: fitsRing && (!countsDown || input.display.progressStyle === 'ring'),
     segments: [],
   };
 }
@@ -82,7 +84,8 @@ function appendSegment({ segments }: TimelinePeriod, segment: TimelineSegment): 
   else segments.push(segment);
 }
 
-export function buildTimeline(input: TimelineInput): CounterTimeline {
+/** Yields after each segment, so that a caller can spread the work over several frames. */
+export function* buildTimeline(input: TimelineInput): Generator<void, CounterTimeline> {
   const { schedule, display, deviceTimeZone, todayMs } = input;
   // In UTC an instant equals its local value, so all-day segments come out as local dates.
   const timeZone = schedule.allDay ? 'UTC' : deviceTimeZone;
@@ -106,6 +109,7 @@ export function buildTimeline(input: TimelineInput): CounterTimeline {
     }
     timeMs = Math.min(segment.endMs, endMs);
     appendSegment(period, { endMs: timeMs, ...getSegmentContent(input, segment) });
+    yield;
   }
   return { usesLocalTime: schedule.allDay, startMs, periods };
 }

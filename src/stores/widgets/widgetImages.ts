@@ -2,7 +2,12 @@ import { WIDGET_FRAMES, type WidgetImage, type WidgetShape } from '../../domain/
 import { renderSvg } from '../../theme/artwork';
 import type { EventLook } from '../../theme/eventLook';
 
-const SHAPE_LAYOUTS = { small: 'tile', medium: 'card', large: 'backdrop' } as const;
+/** The insets lift the sun clear of the timer and, in the large size, of the list. */
+const SHAPE_LAYOUTS = {
+  small: { layout: 'tile', bottomInset: 0 },
+  medium: { layout: 'card', bottomInset: 22 },
+  large: { layout: 'card', bottomInset: 196 },
+} as const;
 
 /** FNV-1a. */
 function hashText(text: string): string {
@@ -13,15 +18,26 @@ function hashText(text: string): string {
   return (hash >>> 0).toString(16);
 }
 
+interface ImageOptions {
+  /** Whether the small size has text where its sun would be. */
+  hasWideHeadline: boolean;
+  isRightToLeft: boolean;
+}
+
 /** The name is derived from the content, so an existing file never needs to be drawn again. */
 export function describeImage(
   { theme, photo }: EventLook,
   shape: WidgetShape,
-  hasRing: boolean,
+  { hasWideHeadline, isRightToLeft }: ImageOptions,
 ): WidgetImage {
-  // A ring's text is in the centre, where the other small layout has the sun.
-  const layout = hasRing && shape === 'small' ? 'backdrop' : SHAPE_LAYOUTS[shape];
+  const layout = hasWideHeadline && shape === 'small' ? 'backdrop' : SHAPE_LAYOUTS[shape].layout;
   const idPrefix = `widget${hashText(`${theme.id}${theme.colors}${shape}${layout}`)}`;
-  const svg = renderSvg(theme, { ...WIDGET_FRAMES[shape], layout, idPrefix });
+  const frame = { ...WIDGET_FRAMES[shape], ...SHAPE_LAYOUTS[shape], layout, idPrefix } as const;
+
+  // The artwork is mirrored with the text, so that its bright details stay clear of it.
+  const artwork = isRightToLeft
+    ? `<g transform="matrix(-1 0 0 1 ${frame.width} 0)">${theme.renderArtwork(frame)}</g>`
+    : theme.renderArtwork(frame);
+  const svg = renderSvg({ renderArtwork: () => artwork }, frame);
   return { name: `${shape}-${hashText(JSON.stringify([svg, photo]))}.jpg`, shape, svg, photo };
 }

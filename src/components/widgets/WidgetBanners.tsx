@@ -1,0 +1,34 @@
+import { useStore } from 'zustand';
+
+import { usePremiumGate } from '../../hooks/usePremiumGate';
+import { useLocale, useSettings, useStores } from '../../hooks/useStores';
+import { Banner } from '../common/Banner';
+
+/** Explains why widgets may not show what the user expects. */
+export function WidgetBanners({ hasLockedWidget }: { hasLockedWidget: boolean }) {
+  const { widgets } = useStores();
+  const { t } = useLocale();
+  const requirePremium = usePremiumGate();
+  const hasFailed = useStore(widgets, (state) => state.hasFailed);
+  const hidesTitles = useSettings((settings) => settings.hideTitlesOnLockScreen);
+  return (
+    <>
+      {hasFailed && (
+        <Banner
+          icon="alert-circle-outline"
+          isWarning
+          message={t('widgets.refreshFailed')}
+          action={{ label: t('common.retry'), onPress: widgets.getState().refresh }}
+        />
+      )}
+      {hasLockedWidget && (
+        <Banner
+          icon="lock-closed-outline"
+          message={t('widgets.lapsed')}
+          action={{ label: t('widgets.upgrade'), onPress: () => requirePremium('widgets') }}
+        />
+      )}
+      {hidesTitles && <Banner icon="eye-off-outline" message={t('widgets.titlesHidden')} />}
+    </>
+  );
+}

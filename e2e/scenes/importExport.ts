@@ -61,6 +61,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'import-reading',
+    async run(page, capture) {
+      await page.evaluate(() => {
+        const readForever = () => new Promise<never>(() => undefined);
+        const file = {
+          name: 'Family calendar.ics',
+          byteCount: 1,
+          readText: readForever,
+          readBytes: readForever,
+        };
+        yonday.services.filePicker.pickFile = async () => file;
+      });
+      await navigate(page, 'Import');
+      await press(page, 'Choose a file');
+      await capture('import-reading');
+    },
+  },
+  {
     name: 'backup',
     async run(page, capture) {
       await navigate(page, 'Backup');

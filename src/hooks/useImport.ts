@@ -27,12 +27,13 @@ type ImportState =
   | { step: 'reading'; fileName: string }
   | { step: 'restore'; file: PickedFile }
   | { step: 'failed'; code: ImportErrorCode | 'unreadable' }
-  | { step: 'done'; eventCount: number }
+  | { step: 'done'; eventCount: number; hasReminders: boolean }
   | ImportPreviewState;
 
 export function useImport() {
   const stores = useStores();
-  const { runAction } = useAction();
+  const readAction = useAction('import.errors.unreadable');
+  const saveAction = useAction();
   const [state, setState] = useState<ImportState>({ step: 'intro' });
   /** The completed fraction of the running task, or null if none is running. */
   const [progress, setProgress] = useState<number | null>(null);
@@ -69,7 +70,7 @@ export function useImport() {
     reset: () => setState({ step: 'intro' }),
 
     chooseFile: () =>
-      runAction(async () => {
+      readAction.runAction(async () => {
         const file = await stores.services.filePicker.pickFile();
         if (!file) return;
         if (file.name.includes(BACKUP_EXTENSION)) return setState({ step: 'restore', file });
@@ -78,7 +79,7 @@ export function useImport() {
       }),
 
     chooseDateOrder: (preview: ImportPreviewState, dateOrder: DateOrder) =>
-      runAction(async () => {
+      readAction.runAction(async () => {
         const result = await trackProgress(() =>
           previewImport(stores, preview.file, dateOrder, setProgress),
         );
@@ -86,9 +87,10 @@ export function useImport() {
       }),
 
     saveDrafts: (drafts: ImportDraft[]) =>
-      runAction(async () => {
+      saveAction.runAction(async () => {
         await trackProgress(() => importDrafts(stores, drafts, setProgress));
-        setState({ step: 'done', eventCount: drafts.length });
+        const hasReminders = drafts.some(({ reminderOffsets }) => reminderOffsets.length > 0);
+        setState({ step: 'done', eventCount: drafts.length, hasReminders });
       }),
   };
 }

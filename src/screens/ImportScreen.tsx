@@ -5,6 +5,7 @@ import { Screen } from '../components/common/Screen';
 import { ImportIntro } from '../components/import/ImportIntro';
 import { ImportPreview } from '../components/import/ImportPreview';
 import { TaskProgress } from '../components/import/TaskProgress';
+import { NotificationBanner } from '../components/reminders/NotificationBanner';
 import { MAX_IMPORT_MEGABYTES } from '../domain/import/importTypes';
 import { useImport } from '../hooks/useImport';
 import { useLocale } from '../hooks/useStores';
@@ -23,7 +24,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     case 'restore':
       return (
         <Screen title={title} footer={chooseButton}>
-          <ImportIntro />
+          <ImportIntro onChooseFile={chooseFile} />
           {state.step === 'restore' && <RestoreSheet file={state.file} onClose={reset} />}
         </Screen>
       );
@@ -76,7 +77,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
             icon="checkmark"
             title={t('import.done', { count: state.eventCount })}
             message={t('import.doneMessage')}
-          />
+          >
+            {state.hasReminders && <NotificationBanner />}
+          </EmptyState>
         </Screen>
       );
   }

@@ -21,6 +21,7 @@ import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
 import { TaskProgress } from '../import/TaskProgress';
+import { NotificationBanner } from '../reminders/NotificationBanner';
 
 const ACTION_ROWS = [
   { action: 'add', icon: 'add-outline' },
@@ -60,6 +61,7 @@ function RestoreConfirmation({ backup, onRestored }: { backup: ParsedBackup; onR
           message={t('backup.damagedItems', { count: backup.damagedCount })}
         />
       )}
+      {backup.records.some(({ type }) => type === 'reminder') && <NotificationBanner />}
       {isRunning && <TaskProgress label={t('import.saving')} fraction={progress} />}
       <Button
         label={t('backup.confirmRestore')}

@@ -3,7 +3,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 
-export function ImportIntro() {
+export function ImportIntro({ onChooseFile }: { onChooseFile(): void }) {
   const { t } = useLocale();
   return (
     <EmptyState
@@ -17,13 +17,20 @@ export function ImportIntro() {
           icon="calendar-outline"
           label={t('import.calendarFile')}
           description={t('import.calendarHint')}
+          onPress={onChooseFile}
         />
         <Row
           icon="grid-outline"
           label={t('import.spreadsheetFile')}
           description={t('import.spreadsheetHint')}
+          onPress={onChooseFile}
         />
-        <Row icon="archive-outline" label={t('backup.file')} description={t('import.backupHint')} />
+        <Row
+          icon="archive-outline"
+          label={t('backup.file')}
+          description={t('import.backupHint')}
+          onPress={onChooseFile}
+        />
       </Section>
     </EmptyState>
   );

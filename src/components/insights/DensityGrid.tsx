@@ -1,14 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook, usePalette } from '../../hooks/useTheme';
+import { usePalette } from '../../hooks/useTheme';
 import { withOpacity } from '../../theme/contrast';
 import { AppText } from '../common/AppText';
 
 const CELL_HEIGHT = 14;
 const GAP = 3;
-const MIN_OPACITY = 0.35;
-/** Keeps single events light when no day has more than one. */
-const MIN_SCALE_COUNT = 2;
+const MIN_OPACITY = 0.25;
 
 interface DensityGridProps {
   /** One column for each week. A null day is left blank. */
@@ -19,16 +17,12 @@ interface DensityGridProps {
 }
 
 export function DensityGrid({ weeks, weekLabels, weekdayLabels }: DensityGridProps) {
-  const styles = useStyles();
   const palette = usePalette();
-  const maxCount = Math.max(MIN_SCALE_COUNT, ...weeks.flat().map((count) => count ?? 0));
+  const maxCount = Math.max(1, ...weeks.flat().map((count) => count ?? 0));
 
   function getCellColor(count: number): string {
     if (count === 0) return palette.surfaceMuted;
-    return withOpacity(
-      palette.accent,
-      MIN_OPACITY + ((1 - MIN_OPACITY) * (count - 1)) / (maxCount - 1),
-    );
+    return withOpacity(palette.accent, MIN_OPACITY + ((1 - MIN_OPACITY) * count) / maxCount);
   }
 
   return (
@@ -72,11 +66,11 @@ export function DensityGrid({ weeks, weekLabels, weekdayLabels }: DensityGridPro
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   grid: { flexDirection: 'row', gap: GAP },
   weekdays: { alignItems: 'center', gap: GAP, paddingHorizontal: 2 },
   weekday: { fontSize: 11, lineHeight: CELL_HEIGHT },
   week: { flex: 1, gap: GAP },
   cell: { height: CELL_HEIGHT, borderRadius: 4 },
   month: { width: 48, marginTop: 2 },
-}));
+});

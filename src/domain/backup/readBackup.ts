@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 
-import { mapInSlices, type ProgressListener } from '../mapInSlices';
 import { MAX_PHOTO_BYTES } from '../photos';
+import { mapInSlices, type ProgressListener } from '../timeSlicing';
 import {
   type Backup,
   BACKUP_FORMAT,

@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
 
-import { mapInSlices, type ProgressListener } from '../mapInSlices';
+import { mapInSlices, type ProgressListener } from '../timeSlicing';
 import {
   assertBackupSize,
   type Backup,

@@ -8,9 +8,9 @@ import {
   type ImportResult,
   type ImportRow,
   MAX_IMPORT_MEGABYTES,
-  type RowParser,
   type SkippedRow,
 } from './importTypes';
+import { createMapTask, type PausableTask, runToCompletion } from '../timeSlicing';
 
 const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 
@@ -19,8 +19,8 @@ export function assertImportSize(byteCount: number): void {
   throw new ImportError('tooLarge', `The file is larger than ${MAX_IMPORT_MEGABYTES} MB`);
 }
 
-/** The first step of `parseImportFile`. The content decides the format, whatever the file's name. */
-export function splitImportRows(fileText: string, context: ImportContext): RowParser[] {
+/** Returns `fileText` without a byte-order mark and with line feeds as line endings. */
+function normalizeText(fileText: string): string {
   assertImportSize(fileText.length);
   if (fileText.includes('\0')) {
     throw new ImportError('notText', 'The file contains NUL characters, so it is not UTF-8 text');
@@ -30,18 +30,15 @@ export function splitImportRows(fileText: string, context: ImportContext): RowPa
     .replace(/\r+\n?/g, '\n')
     .trimEnd();
   if (text === '') throw new ImportError('noEvents', 'The file is empty');
-
-  return /^\s*BEGIN:VCALENDAR/i.test(text)
-    ? splitIcsRows(text, context)
-    : splitCsvRows(text, context);
+  return text;
 }
 
 export function findAmbiguousRow(skippedRows: SkippedRow[]): SkippedRow | undefined {
   return skippedRows.find(({ reason }) => reason === 'ambiguousDate');
 }
 
-/** The last step of `parseImportFile`. A row that only awaits the date order counts as usable. */
-export function collectImportRows(rows: ImportRow[]): ImportResult {
+/** A row that only awaits the date order counts as usable. */
+function collectImportRows(rows: ImportRow[]): ImportResult {
   const drafts = rows.filter((row): row is ImportDraft => !('reason' in row));
   const skippedRows = rows.filter((row): row is SkippedRow => 'reason' in row);
   if (drafts.length > 0 || findAmbiguousRow(skippedRows)) return { drafts, skippedRows };
@@ -51,6 +48,18 @@ export function collectImportRows(rows: ImportRow[]): ImportResult {
     ? `${skippedRows.length} skipped, first at line ${first.lineNumber} (${first.reason} "${first.value}")`
     : 'it has no rows or VEVENTs';
   throw new ImportError('noEvents', `The file has no usable events: ${cause}`, skippedRows);
+}
+
+/** `parseImportFile` as a task. The content decides the format, whatever the file's name. */
+export function* createParseTask(
+  fileText: string,
+  context: ImportContext,
+): PausableTask<ImportResult> {
+  const text = normalizeText(fileText);
+  const rowParsers = /^\s*BEGIN:VCALENDAR/i.test(text)
+    ? yield* splitIcsRows(text, context)
+    : splitCsvRows(text, context);
+  return collectImportRows(yield* createMapTask(rowParsers, (parseRow) => parseRow()));
 }
 
 /**
@@ -63,6 +72,5 @@ export function parseImportFile(
   nowMs: number,
   dateOrder?: DateOrder,
 ): ImportResult {
-  const rowParsers = splitImportRows(text, { deviceTimeZone, nowMs, dateOrder });
-  return collectImportRows(rowParsers.map((parseRow) => parseRow()));
+  return runToCompletion(createParseTask(text, { deviceTimeZone, nowMs, dateOrder }));
 }

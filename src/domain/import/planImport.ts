@@ -1,6 +1,6 @@
 import { getDuplicateKey, getImportedEventId } from './duplicates';
 import type { ImportDraft } from './importTypes';
-import { type Category, completeEventDraft, toKnownCategory } from '../records/event';
+import { type Category, EVENT_DEFAULTS, toKnownCategory } from '../records/event';
 import type { RecordCollection } from '../records/recordTables';
 import type { RecordEdit } from '../records/recordTypes';
 
@@ -14,7 +14,6 @@ const CATEGORY_STYLES: Partial<Record<Category, { emoji: string; themeId: string
 export interface ImportPlanContext {
   collection: RecordCollection;
   defaultThemeId: string;
-  nowMs: number;
   createId(): string;
 }
 
@@ -29,11 +28,14 @@ export function planImport(draft: ImportDraft, context: ImportPlanContext): Reco
   // Reusing the id of a deleted event would bring back its resets and its capsule.
   const eventId = context.collection.deleted.event.has(derivedId) ? context.createId() : derivedId;
   const style = CATEGORY_STYLES[toKnownCategory(fields.category ?? '')];
-  const content = completeEventDraft(
-    { ...fields, emoji: getDraftEmoji(draft), themeId: style?.themeId ?? context.defaultThemeId },
-    // An earlier line gets a lower `sortIndex`, so the manual order is that of the file.
-    context.nowMs - lineNumber,
-  );
+  const content = {
+    ...EVENT_DEFAULTS,
+    ...fields,
+    emoji: getDraftEmoji(draft),
+    themeId: style?.themeId ?? context.defaultThemeId,
+    // Independent of the clock, so that imports of one file on two devices do not conflict.
+    sortIndex: lineNumber,
+  };
   return [
     { type: 'event', id: eventId, content },
     ...reminderOffsets.map((offsetMinutes): RecordEdit => ({

@@ -44,7 +44,10 @@ function listMilestones(schedule: EventSchedule, { nowMs, deviceTimeZone }: Insi
     milestones.push(milestone);
     milestone = getNextMilestone(schedule, milestone.occurrence.instantMs, deviceTimeZone);
   }
-  return milestones;
+  // "100 days to go" for a later repeat would seem to follow "1 day to go" for this one.
+  return milestones.filter(
+    ({ occurrence }) => occurrence.index === milestones[0]?.occurrence.index,
+  );
 }
 
 function listNearbyEvents(

@@ -101,6 +101,11 @@ describe('one event', () => {
     ]);
   });
 
+  test("a repeat's milestones stop at its next occurrence", () => {
+    const { milestones } = getFirstEventInsights([{ repeat: 'yearly' }]);
+    expect(milestones.map(({ count }) => count)).toEqual([7, 1]);
+  });
+
   test('nearby events are the others within a week', () => {
     const others = ['01-14', '01-29', '01-15'].map((date) => ({
       targetAt: `2027-${date}T11:00:00.000Z`,

@@ -1,7 +1,7 @@
-import { mapInSlices, type ProgressListener } from '../../domain/mapInSlices';
 import type { EditContext } from '../../domain/records/applyEdit';
 import { findRecord, type RecordCollection } from '../../domain/records/recordTables';
 import type { StoredRecord } from '../../domain/records/recordTypes';
+import { mapInSlices, type ProgressListener } from '../../domain/timeSlicing';
 import type { CoreStores } from '../Stores';
 
 /**

@@ -7,10 +7,10 @@ import {
 } from '../../domain/backup/writeBackup';
 import { writeCsv } from '../../domain/export/writeCsv';
 import { writeIcs } from '../../domain/export/writeIcs';
-import { mapInSlices, type ProgressListener, scaleProgress } from '../../domain/mapInSlices';
 import { getEventChildren } from '../../domain/records/recordTables';
 import { getPhotoPaths } from '../../domain/records/recordTypes';
 import { getDateAt, getMinuteOfDay } from '../../domain/time/calendar';
+import { mapInSlices, type ProgressListener, scaleProgress } from '../../domain/timeSlicing';
 import type { SharedFile } from '../../services/fileSharing/FileSharing';
 import type { CoreStores } from '../Stores';
 

@@ -1,16 +1,17 @@
+import { commitBatch } from './commitBatch';
 import { createDuplicateFilter, getDuplicateKey } from '../../domain/import/duplicates';
 import type { DateOrder, ImportDraft, ImportResult } from '../../domain/import/importTypes';
-import {
-  assertImportSize,
-  collectImportRows,
-  splitImportRows,
-} from '../../domain/import/parseImportFile';
+import { assertImportSize, createParseTask } from '../../domain/import/parseImportFile';
 import { planImport } from '../../domain/import/planImport';
-import { mapInSlices, type ProgressListener, scaleProgress } from '../../domain/mapInSlices';
 import { applyEdit } from '../../domain/records/applyEdit';
+import {
+  mapInSlices,
+  type ProgressListener,
+  runInSlices,
+  scaleProgress,
+} from '../../domain/timeSlicing';
 import type { PickedFile } from '../../services/filePicker/FilePicker';
 import type { CoreStores } from '../Stores';
-import { commitBatch } from './commitBatch';
 
 /** `parseImportFile` in slices, with duplicates moved to `skippedRows`. Rejects as it throws. */
 export async function previewImport(
@@ -20,14 +21,12 @@ export async function previewImport(
   onProgress: ProgressListener = () => undefined,
 ): Promise<ImportResult> {
   assertImportSize(file.byteCount);
-  const rowParsers = splitImportRows(await file.readText(), {
+  const parseTask = createParseTask(await file.readText(), {
     deviceTimeZone: device.getState().timeZone,
     nowMs: clock.getNowMs(),
     dateOrder,
   });
-  const { drafts, skippedRows } = collectImportRows(
-    await mapInSlices(rowParsers, (parseRow) => parseRow(), scaleProgress(onProgress, 0, 0.8)),
-  );
+  const { drafts, skippedRows } = await runInSlices(parseTask, scaleProgress(onProgress, 0, 0.8));
 
   const collection = records.getState();
   const storedKeys = await mapInSlices([...collection.active.event.values()], getDuplicateKey);
@@ -53,7 +52,7 @@ export function importDrafts(
     stores,
     drafts,
     (draft, collection, context) =>
-      planImport(draft, { collection, defaultThemeId, createId, nowMs: context.nowMs })
+      planImport(draft, { collection, defaultThemeId, createId })
         .filter(({ type, id }) => !collection.active[type].has(id))
         .map((edit) => applyEdit(collection, edit, context)),
     onProgress,

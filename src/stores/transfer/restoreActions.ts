@@ -1,7 +1,7 @@
 import { assertBackupSize, type Backup } from '../../domain/backup/backupFormat';
 import { mergeBackupRecord } from '../../domain/backup/mergeBackup';
 import { type ParsedBackup, readBackup } from '../../domain/backup/readBackup';
-import { type ProgressListener, scaleProgress } from '../../domain/mapInSlices';
+import { type ProgressListener, scaleProgress } from '../../domain/timeSlicing';
 import type { PickedFile } from '../../services/filePicker/FilePicker';
 import type { CoreStores } from '../Stores';
 import { commitBatch } from './commitBatch';

@@ -12,6 +12,8 @@ import { type RecurrenceRule, type RuleParts, WEEKDAY_CODES } from './recurrence
 const END_OF_RANGE_MS = Date.UTC(MAX_YEAR + 1, 0, 1);
 /** More than a daily rule has from 1900 to 2200. */
 const MAX_PERIOD_COUNT = 120_000;
+/** Every quarter of an hour. A rule with more times in a day could exhaust the memory. */
+const MAX_TIME_COUNT = 96;
 const FIXED_PERIODS_MS = {
   SECONDLY: SECOND_MS,
   MINUTELY: MINUTE_MS,
@@ -111,6 +113,8 @@ function listTimesMs(parts: RuleParts, startMs: number, [fromMs, toMs]: [number,
 function listPeriodOccurrences(rule: RecurrenceRule, startMs: number, period: [number, number]) {
   const parts = completeParts(rule, startMs);
   const timesMs = listTimesMs(parts, startMs, period);
+  if (timesMs.length > MAX_TIME_COUNT) throw new RowError('malformed');
+
   const candidates: number[] = [];
   for (let dayMs = floorToDay(period[0]); dayMs < period[1]; dayMs += DAY_MS) {
     if (isMatchingDay(rule, parts, dayMs)) timesMs.forEach((ms) => candidates.push(dayMs + ms));

@@ -1,5 +1,7 @@
 import ICAL from 'ical.js';
 
+import type { PausableTask } from '../../timeSlicing';
+
 /** Lines stay unparsed until they are needed, so that a bad line affects only its own event. */
 export interface IcsComponent {
   /** Upper case, such as VEVENT. */
@@ -27,18 +29,21 @@ function createComponent(name: string, lineNumber: number): IcsComponent {
   return { name, lineNumber, lines: new Map(), children: [], isClosed: false };
 }
 
-function unfoldLines(text: string): { content: string; lineNumber: number }[] {
-  const lines: { content: string; lineNumber: number }[] = [];
-  text.split('\n').forEach((content, index) => {
-    const previous = lines[lines.length - 1];
-    if (previous && /^[ \t]/.test(content)) previous.content += content.slice(1);
-    else if (content !== '') lines.push({ content, lineNumber: index + 1 });
-  });
-  return lines;
+function* unfoldLines(text: string) {
+  let line = { content: '', lineNumber: 0 };
+  for (const [index, content] of text.split('\n').entries()) {
+    if (content.startsWith(' ') || content.startsWith('\t')) {
+      line.content += content.slice(1);
+    } else if (content !== '') {
+      yield line;
+      line = { content, lineNumber: index + 1 };
+    }
+  }
+  yield line;
 }
 
 /** Returns each VCALENDAR of `text`, whose line endings must be line feeds. */
-export function splitCalendars(text: string): IcsComponent[] {
+export function* splitCalendars(text: string): PausableTask<IcsComponent[]> {
   const calendars: IcsComponent[] = [];
   const stack: IcsComponent[] = [];
 
@@ -46,7 +51,8 @@ export function splitCalendars(text: string): IcsComponent[] {
     const name = /^[\w-]*/.exec(content.trimStart())?.[0].toUpperCase() ?? '';
     if (name !== 'BEGIN' && name !== 'END') {
       const lines = stack[stack.length - 1]?.lines;
-      lines?.set(name, [...(lines.get(name) ?? []), content]);
+      if (lines?.has(name)) lines.get(name)?.push(content);
+      else lines?.set(name, [content]);
       continue;
     }
 
@@ -55,6 +61,7 @@ export function splitCalendars(text: string): IcsComponent[] {
       const depth = stack.findIndex((component) => component.name === componentName);
       const [closed] = depth < 0 ? [] : stack.splice(depth);
       if (closed) closed.isClosed = true;
+      yield 0;
     } else if (componentName === 'VCALENDAR') {
       const calendar = createComponent(componentName, lineNumber);
       calendars.push(calendar);

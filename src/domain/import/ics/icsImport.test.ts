@@ -228,6 +228,7 @@ describe('one bad event', () => {
     ['invalidDate', buildVevent('DTSTART:20270230')],
     ['dateOutOfRange', buildVevent('DTSTART:22010101')],
     ['malformed', ['BEGIN:VEVENT', 'SUMMARY:Trip', 'DTSTART:20270417']],
+    ['malformed', buildVevent('DTSTART:20200101T000000', 'RRULE:FREQ=SECONDLY')],
     ['notAnEvent', ['BEGIN:VTODO', 'SUMMARY:Pack', 'END:VTODO']],
   ])('is skipped as %s, and the next is imported', (reason, lines) => {
     expect(parseFile(buildCalendar(lines, VALID_EVENT))).toMatchObject({

@@ -3,6 +3,7 @@ import { type ImportContext, type ImportRow, RowError, type RowParser } from '..
 import { type IcsComponent, listChildren, readText, splitCalendars } from './icsComponents';
 import { type CalendarContext, isCancelled, readIcsSchedule } from './icsSchedule';
 import { readTimeZones } from './icsTimeZones';
+import type { PausableTask } from '../../timeSlicing';
 
 const ENTRY_NAMES = ['VEVENT', 'VTODO', 'VJOURNAL'];
 
@@ -47,8 +48,12 @@ function parseEntry(
   });
 }
 
-export function splitIcsRows(text: string, importContext: ImportContext): RowParser[] {
-  return splitCalendars(text).flatMap((calendar) => {
+export function* splitIcsRows(
+  text: string,
+  importContext: ImportContext,
+): PausableTask<RowParser[]> {
+  const calendars = yield* splitCalendars(text);
+  return calendars.flatMap((calendar) => {
     const context = { ...importContext, zones: readTimeZones(calendar, importContext) };
     const groups = groupByUid(calendar);
     return calendar.children

@@ -1,4 +1,4 @@
-import { mapInSlices } from './mapInSlices';
+import { mapInSlices } from './timeSlicing';
 
 /** Each call of the returned function takes 5 ms on a mocked clock. */
 function createSlowIdentity() {

@@ -60,8 +60,8 @@ export const scenes: Scene[] = [
       });
       await navigate(page, 'Tabs', { screen: 'Insights' });
       await capture('insights-empty');
-      await loadSampleEvents(page);
       await addYearOfEvents(page);
+      await loadSampleEvents(page);
       await capture('insights');
       await scrollToEnd(page);
       await capture('insights-end');

@@ -73,7 +73,7 @@ export function useImport() {
       readAction.runAction(async () => {
         const file = await stores.services.filePicker.pickFile();
         if (!file) return;
-        if (file.name.includes(BACKUP_EXTENSION)) return setState({ step: 'restore', file });
+        if (file.name.endsWith(BACKUP_EXTENSION)) return setState({ step: 'restore', file });
         setState({ step: 'reading', fileName: file.name });
         setState(await trackProgress(() => readFile(file)));
       }),

@@ -9,7 +9,7 @@ import { addLocalMonths } from './time/calendar';
 import { MINUTE_MS, toInstantMs, toLocalMs } from './time/localTime';
 
 export type Capsule = StoredRecord<'capsule'>;
-export type CapsuleState = 'sealed' | 'openable' | 'opened';
+type CapsuleState = 'sealed' | 'openable' | 'opened';
 
 export type CapsuleDraft = Pick<Capsule, 'message' | 'mediaPaths' | 'unlockAt'>;
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useStores } from './useStores';
 import { createCapsuleActions } from '../stores/capsuleActions';
+import { useStores } from './useStores';
 
 export function useCapsuleActions() {
   const stores = useStores();

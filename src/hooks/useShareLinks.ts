@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useRecords } from './useRecords';
-import { useStores } from './useStores';
 import type { RecordData } from '../stores/recordStore';
 import { listOwnLinks, type StoredLink } from '../stores/sharing/storedLinks';
+import { useRecords } from './useRecords';
+import { useStores } from './useStores';
 
 /** The signed-in account's links. They are read again on mount, for their view counts. */
 export function useShareLinks(): { links: StoredLink[]; isSignedIn: boolean } {

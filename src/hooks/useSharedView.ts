@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useDevice, useStores } from './useStores';
 import type { SharedView } from '../domain/sharing/shareLink';
+import { useDevice, useStores } from './useStores';
 
 type SharedViewResult =
   { status: 'loading' | 'offline' | 'revoked' | 'failed' } | { status: 'loaded'; view: SharedView };

@@ -1,6 +1,6 @@
-import type { Stores } from './Stores';
 import { findDraftErrors, type CapsuleDraft, getCapsuleState } from '../domain/capsules';
 import { getLimits } from '../domain/limits';
+import type { Stores } from './Stores';
 
 export function createCapsuleActions({ services, records, clock, device, entitlement }: Stores) {
   const { save } = records.getState();

@@ -1,9 +1,9 @@
-import { DELETION_DELAY_MS, RETRY_DELAY_MS } from './shareStore';
-import { storedLinks } from './sharing/storedLinks';
 import { OTHER_USER, signInTestUser, TEST_USER } from '../../tests/support/fakeCloud';
 import { buildLinkVersion, serveLinks } from '../../tests/support/shareLinks';
 import { createTestServices } from '../../tests/support/testServices';
 import { addEvent, launchStores } from '../../tests/support/testStores';
+import { DELETION_DELAY_MS, RETRY_DELAY_MS } from './shareStore';
+import { storedLinks } from './sharing/storedLinks';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -7,12 +7,12 @@ import {
   slugSchema,
 } from '../domain/sharing/shareLink';
 import { createTaskQueue } from '../domain/taskQueue';
-import { createLinkRequests, isNotFoundError } from './sharing/linkRequests';
-import type { StoredLink } from './sharing/storedLinks';
-import type { CoreStores, Stores } from './Stores';
 import { MINUTE_MS, SECOND_MS } from '../domain/time/localTime';
 import type { CapturableView } from '../services/cardCapture/CardCapture';
 import type { DatabaseChange } from '../services/database/database';
+import { createLinkRequests, isNotFoundError } from './sharing/linkRequests';
+import type { StoredLink } from './sharing/storedLinks';
+import type { CoreStores, Stores } from './Stores';
 
 /** A revocation is permanent, so it waits until the deletion can no longer be undone. */
 export const DELETION_DELAY_MS = 8 * SECOND_MS;

@@ -1,9 +1,9 @@
-import { TEST_NOW } from './testServices';
-import { buildEvent } from './testStores';
 import { EMPTY_COLLECTION } from '../../src/domain/records/recordTables';
 import { getLinkVersion } from '../../src/domain/sharing/linkChanges';
 import { toPublicEvent } from '../../src/domain/sharing/publicEvent';
 import { BackendError } from '../../src/services/backend/Backend';
+import { TEST_NOW } from './testServices';
+import { buildEvent } from './testStores';
 
 /** The `content` and `editedAt` of an event with `fields`. */
 export function buildLinkVersion(fields = {}) {

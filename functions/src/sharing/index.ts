@@ -5,10 +5,6 @@ import { HttpsError, onRequest } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import { createOwnerLinks } from './ownerLinks';
-import { createPublicLinks } from './publicLinks';
-import { readShareConfig } from './shareConfig';
-import { createShareSite } from './shareSite';
 import {
   createLinkRequestSchema,
   slugRequestSchema,
@@ -16,6 +12,10 @@ import {
 } from '../../../src/domain/sharing/shareLink';
 import { createPublicCallable, createSignedInCallable } from '../common/callable';
 import type { FunctionDependencies } from '../common/dependencies';
+import { createOwnerLinks } from './ownerLinks';
+import { createPublicLinks } from './publicLinks';
+import { readShareConfig } from './shareConfig';
+import { createShareSite } from './shareSite';
 
 export function createSharingFunctions(dependencies: FunctionDependencies) {
   const ownerLinks = createOwnerLinks(dependencies, readShareConfig);

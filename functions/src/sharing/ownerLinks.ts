@@ -2,14 +2,6 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import {
-  type ActiveLinkDocument,
-  createSlug,
-  getLinkReference,
-  queryActiveLinks,
-  readViewCount,
-} from './linkDocuments';
-import { getLinkUrl, type ShareConfig } from './shareConfig';
-import {
   type LinkVersion,
   MAX_ACTIVE_LINK_COUNT,
   MAX_LINK_CREATIONS_PER_HOUR,
@@ -20,6 +12,14 @@ import { hasPremium } from '../billing/entitlements';
 import { assertAccountActive } from '../common/deletedAccounts';
 import type { FunctionDependencies } from '../common/dependencies';
 import { enforceRateLimit } from '../common/rateLimit';
+import {
+  type ActiveLinkDocument,
+  createSlug,
+  getLinkReference,
+  queryActiveLinks,
+  readViewCount,
+} from './linkDocuments';
+import { getLinkUrl, type ShareConfig } from './shareConfig';
 
 const CREATION_RATE_LIMIT = {
   name: 'createShareLink',

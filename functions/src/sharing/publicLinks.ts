@@ -1,11 +1,11 @@
 import { error as logError } from 'firebase-functions/logger';
 
-import { getLinkReference, incrementViewCount } from './linkDocuments';
 import { toPublicEvent } from '../../../src/domain/sharing/publicEvent';
 import { type SharedView, slugSchema } from '../../../src/domain/sharing/shareLink';
 import { getDisplayedTheme } from '../../../src/theme/eventLook';
 import { hasPremium } from '../billing/entitlements';
 import type { FunctionDependencies } from '../common/dependencies';
+import { getLinkReference, incrementViewCount } from './linkDocuments';
 
 /** The operations of anyone who has a link. */
 export function createPublicLinks(dependencies: FunctionDependencies) {

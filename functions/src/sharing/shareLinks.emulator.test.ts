@@ -1,5 +1,3 @@
-import { createSlug } from './linkDocuments';
-import { createPublicLinks } from './publicLinks';
 import {
   MAX_ACTIVE_LINK_COUNT,
   MAX_LINK_CREATIONS_PER_HOUR,
@@ -8,6 +6,8 @@ import { PREMIUM_THEMES } from '../../../src/theme/premiumThemes';
 import { createAdminDependencies } from '../../../tests/support/emulatorAdmin';
 import { createEmulatorClient, createSignedInClient } from '../../../tests/support/emulatorClient';
 import { buildLinkVersion } from '../../../tests/support/shareLinks';
+import { createSlug } from './linkDocuments';
+import { createPublicLinks } from './publicLinks';
 
 const LATER_EDIT = { editedAt: '2026-02-01T00:00:00.000Z' };
 

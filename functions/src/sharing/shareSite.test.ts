@@ -4,13 +4,13 @@ import escapeHtml from 'escape-html';
 import ICAL from 'ical.js';
 import { PNG } from 'pngjs';
 
-import { readShareConfig } from './shareConfig';
-import { createShareSite } from './shareSite';
 import { isRightToLeft, LANGUAGES } from '../../../src/i18n/languages';
 import { createTranslate } from '../../../src/i18n/translate';
 import { LANDSCAPE_IDS } from '../../../src/theme/landscapeThemes';
 import { PREMIUM_THEMES } from '../../../src/theme/premiumThemes';
 import { registerCleanup } from '../../../tests/support/cleanup';
+import { readShareConfig } from './shareConfig';
+import { createShareSite } from './shareSite';
 
 const SLUG = 'k7Qm2xPa9d';
 const EVENT = {

@@ -3,6 +3,7 @@ import { gzip } from 'node:zlib';
 
 import express, { type NextFunction, type Request, type Response } from 'express';
 
+import type { SharedView } from '../../../src/domain/sharing/shareLink';
 import { getAssociationFile } from './associationFiles';
 import { renderCalendarFile } from './calendarFile';
 import { getViewerLocale } from './page/getViewerLocale';
@@ -11,9 +12,8 @@ import { renderEventPage } from './page/renderEventPage';
 import { renderNoticePage } from './page/renderNoticePage';
 import type { ShareConfig } from './shareConfig';
 import { renderThemeImage } from './themeImage';
-import type { SharedView } from '../../../src/domain/sharing/shareLink';
 
-export interface ShareSiteDependencies {
+interface ShareSiteDependencies {
   /** Resolves to null if `slug` is malformed, unknown or revoked. */
   readView(slug: string): Promise<SharedView | null>;
   countView(slug: string): Promise<void>;

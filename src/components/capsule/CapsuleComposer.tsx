@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NotificationBanner } from '../reminders/NotificationBanner';
-import { PhotoStrip } from './PhotoStrip';
-import { useCapsuleForm } from './useCapsuleForm';
 import { MAX_CAPSULE_MESSAGE_LENGTH } from '../../domain/records/capsule';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { getDateAt, getTimeAt, parseDate, toIsoInstant } from '../../domain/time/calendar';
@@ -22,6 +19,9 @@ import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { TextField } from '../common/TextField';
 import { DateTimeRow } from '../pickers/DateTimeRow';
+import { NotificationBanner } from '../reminders/NotificationBanner';
+import { PhotoStrip } from './PhotoStrip';
+import { useCapsuleForm } from './useCapsuleForm';
 
 interface CapsuleComposerProps {
   event: EventRecord;

@@ -1,9 +1,9 @@
-import { CapsuleHero, CapsuleScene } from './CapsuleScene';
-import { Envelope } from './Envelope';
 import { useIsPremium, useLocale } from '../../hooks/useStores';
 import { WHITE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { ArtworkButton } from '../event/ArtworkButton';
+import { CapsuleHero, CapsuleScene } from './CapsuleScene';
+import { Envelope } from './Envelope';
 
 /** For an event without a capsule. */
 export function CapsuleIntro({ onWrite }: { onWrite(): void }) {

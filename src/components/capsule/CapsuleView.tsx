@@ -1,14 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { OPENING_DURATION_MS } from './Envelope';
-import { OpenedCapsule } from './OpenedCapsule';
-import { SealedCapsule } from './SealedCapsule';
 import type { Capsule } from '../../domain/capsules';
 import { useAction } from '../../hooks/useAction';
 import { useCapsuleActions } from '../../hooks/useCapsuleActions';
 import { useHaptics } from '../../hooks/useHaptics';
 import { Celebration } from '../common/Celebration';
+import { OPENING_DURATION_MS } from './Envelope';
+import { OpenedCapsule } from './OpenedCapsule';
+import { SealedCapsule } from './SealedCapsule';
 
 interface CapsuleViewProps {
   capsule: Capsule;

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { CapsulePhoto } from './CapsulePhoto';
-import { CapsuleScene } from './CapsuleScene';
 import type { Capsule } from '../../domain/capsules';
 import { toLocalMs } from '../../domain/time/localTime';
 import { useDevice, useLocale } from '../../hooks/useStores';
@@ -11,6 +9,8 @@ import { CAPSULE_COLORS } from '../../theme/capsuleColors';
 import { durations, radii, shadows, spacing } from '../../theme/tokens';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { AppText } from '../common/AppText';
+import { CapsulePhoto } from './CapsulePhoto';
+import { CapsuleScene } from './CapsuleScene';
 
 interface OpenedCapsuleProps {
   capsule: Capsule;

@@ -8,9 +8,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { CapsuleHero, CapsuleScene } from './CapsuleScene';
-import { Envelope } from './Envelope';
-import { TimeRemaining } from './TimeRemaining';
 import {
   type Capsule,
   getRemainingAmounts,
@@ -26,6 +23,9 @@ import type { Locale } from '../../i18n/locale';
 import { WHITE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { ArtworkButton } from '../event/ArtworkButton';
+import { CapsuleHero, CapsuleScene } from './CapsuleScene';
+import { Envelope } from './Envelope';
+import { TimeRemaining } from './TimeRemaining';
 
 interface SealedCapsuleProps {
   capsule: Capsule;

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ThemeArtwork, type ThemeArtworkProps } from './ThemeArtwork';
 import type { EventLook } from '../../theme/eventLook';
 import { spacing } from '../../theme/tokens';
 import { FocusedStatusBar } from '../common/FocusedStatusBar';
 import { BackButton } from '../common/HeaderButtons';
 import { columnStyles } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { ThemeArtwork, type ThemeArtworkProps } from './ThemeArtwork';
 
 interface ArtworkScreenProps extends Omit<ThemeArtworkProps, 'theme'> {
   theme: EventLook['theme'];

@@ -1,10 +1,10 @@
 import type { Ref } from 'react';
 import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CARD_LAYOUTS, CARD_WIDTH, getCaptureWidth } from './cardLayout';
-import { ShareCard, type ShareCardProps } from './ShareCard';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { SpokenCounter } from '../event/SpokenCounter';
+import { CARD_LAYOUTS, CARD_WIDTH, getCaptureWidth } from './cardLayout';
+import { ShareCard, type ShareCardProps } from './ShareCard';
 
 interface CardPreviewProps extends ShareCardProps {
   /** Receives the view to capture. */

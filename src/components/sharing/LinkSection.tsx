@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ActiveLinkRows } from './ActiveLinkRows';
-import { CreateLinkRow } from './CreateLinkRow';
-import { RevokeLinkDialog } from './RevokeLinkDialog';
 import { findPendingVersion } from '../../domain/sharing/linkChanges';
 import { useRecords } from '../../hooks/useRecords';
 import { useShareLinks } from '../../hooks/useShareLinks';
@@ -11,6 +8,9 @@ import { useLocale } from '../../hooks/useStores';
 import { Banner } from '../common/Banner';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
+import { ActiveLinkRows } from './ActiveLinkRows';
+import { CreateLinkRow } from './CreateLinkRow';
+import { RevokeLinkDialog } from './RevokeLinkDialog';
 
 /** An event's link in each of its states. */
 export function LinkSection({ eventId }: { eventId: string }) {

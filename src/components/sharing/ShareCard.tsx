@@ -2,14 +2,6 @@ import { type Ref, useId, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import {
-  CARD_LAYOUTS,
-  CARD_WIDTH,
-  type CardFormat,
-  getNumeralSize,
-  getTitleSize,
-} from './cardLayout';
-import { Watermark } from './Watermark';
 import { getTimeParts } from '../../domain/counter';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import type { UnitSegment } from '../../domain/units';
@@ -22,6 +14,14 @@ import type { EventLook } from '../../theme/eventLook';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { EventBackground } from '../event/EventBackground';
+import {
+  CARD_LAYOUTS,
+  CARD_WIDTH,
+  type CardFormat,
+  getNumeralSize,
+  getTitleSize,
+} from './cardLayout';
+import { Watermark } from './Watermark';
 
 export interface ShareCardProps {
   event: EventRecord;

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Watermark } from './Watermark';
 import { completeEventDraft } from '../../domain/records/event';
 import { DEFAULT_EVENT_DISPLAY } from '../../domain/records/eventDisplay';
 import { getSharedAppearance, getViewerSchedule } from '../../domain/sharing/publicEvent';
@@ -18,6 +17,7 @@ import { AppText } from '../common/AppText';
 import { ArtworkButton } from '../event/ArtworkButton';
 import { ArtworkScreen } from '../event/ArtworkScreen';
 import { HeroCounter } from '../event/HeroCounter';
+import { Watermark } from './Watermark';
 
 interface SharedEventViewProps {
   slug: string;

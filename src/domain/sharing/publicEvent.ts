@@ -1,8 +1,8 @@
 import { getCountedOccurrence } from '../counter';
 import { getEventTimeZone } from '../occurrences';
-import type { LinkContent, PublicEvent } from './shareLink';
 import type { EventAppearance, EventSchedule } from '../records/event';
 import { toDate, toIsoInstant } from '../time/calendar';
+import type { LinkContent, PublicEvent } from './shareLink';
 
 // The share page's script includes this module, so it imports no schema at run time.
 
@@ -15,7 +15,7 @@ export function toPublicEvent(content: LinkContent, nowMs: number): PublicEvent 
   return { title, targetAt, theme, emoji };
 }
 
-export function isPlainDate(targetAt: string): boolean {
+function isPlainDate(targetAt: string): boolean {
   return !targetAt.includes('T');
 }
 

@@ -1,6 +1,6 @@
-import { type CounterData, createCounterView } from './counterView';
 import { SECOND_MS } from '../../../../src/domain/time/localTime';
 import { findSupportedTimeZone } from '../../../../src/domain/time/timeZones';
+import { type CounterData, createCounterView } from './counterView';
 
 const dataJson = document.querySelector('[data-counter]')?.getAttribute('data-counter');
 const data: CounterData = JSON.parse(dataJson ?? '');

@@ -1,6 +1,6 @@
-import type { CounterData, PluralForms } from './counterView';
 import type { Locale } from '../../../../src/i18n/locale';
 import type { TranslationKey } from '../../../../src/i18n/translate';
+import type { CounterData, PluralForms } from './counterView';
 
 /** These reach every CLDR plural category that a whole number has in a supported language. */
 const SAMPLE_COUNTS = [0, 1, 2, 3, 5, 11, 20, 100];

@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 
 import escapeHtml from 'escape-html';
 
-import { type FontId, renderStyles } from './pageStyles';
 import type { Locale } from '../../../../src/i18n/locale';
 import { renderSvg } from '../../../../src/theme/artwork';
 import type { EventLook } from '../../../../src/theme/eventLook';
 import type { ArtworkFrame } from '../../../../src/theme/EventTheme';
+import { type FontId, renderStyles } from './pageStyles';
 
 export interface Page {
   html: string;

@@ -1,9 +1,9 @@
 import escapeHtml from 'escape-html';
 
-import { renderIcon } from './icons';
-import { type Page, renderDocument } from './renderDocument';
 import type { Locale } from '../../../../src/i18n/locale';
 import { LANDSCAPE_THEMES } from '../../../../src/theme/landscapeThemes';
+import { renderIcon } from './icons';
+import { type Page, renderDocument } from './renderDocument';
 
 /** `revoked` also serves an unknown link, so that the two cannot be told apart. */
 export function renderNoticePage(locale: Locale, notice: 'revoked' | 'failed'): Page {

@@ -1,5 +1,4 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createFirebaseClient } from '../src/services/firebase/firebaseClient';
@@ -20,7 +19,7 @@ export function connectToEmulators(
   for (const auth of [client.auth, client.stagingAuth]) {
     connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   }
-  connectFirestoreEmulator(client.firestore, host, ports.firestore);
+  client.firestoreSettings = { host: `${host}:${ports.firestore}`, ssl: false };
   connectFunctionsEmulator(client.functions, host, ports.functions);
   return { client, functionsUrl: getEmulatorFunctionsUrl(address) };
 }

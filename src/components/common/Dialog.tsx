@@ -1,13 +1,13 @@
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useLocale } from '../../hooks/useStores';
+import { createStylesHook } from '../../hooks/useTheme';
+import { durations, radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Overlay } from './Overlay';
-import { useLocale } from '../../hooks/useStores';
-import { createStylesHook } from '../../hooks/useTheme';
-import { durations, radii, shadows, spacing } from '../../theme/tokens';
 
 interface DialogProps {
   icon?: IconName;
@@ -40,11 +40,13 @@ export function Dialog({ icon, title, message, actions, cancelLabel, onCancel }:
           <AppText variant="label" tone="textSecondary" isCentered style={styles.message}>
             {message}
           </AppText>
+        </ScrollView>
+        <View style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} {...action} />
           ))}
           <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onCancel} />
-        </ScrollView>
+        </View>
       </Animated.View>
     </Overlay>
   );
@@ -59,7 +61,8 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.surface,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.sm },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingBottom: spacing.md },
   iconCircle: {
     alignSelf: 'center',
     marginBottom: spacing.xs,

@@ -1,4 +1,4 @@
-import { doc, type Firestore, onSnapshot } from 'firebase/firestore';
+import type { FirestoreSettings } from 'firebase/firestore';
 import { type Functions, type FunctionsError, httpsCallable } from 'firebase/functions';
 
 import { type Backend, BACKEND_ERROR_CODES, BackendError } from './Backend';
@@ -14,7 +14,7 @@ function toBackendError({ code, message, details }: FunctionsError): BackendErro
 
 export function createFirebaseBackend(
   functions: Functions,
-  firestore: Firestore,
+  firestoreSettings: FirestoreSettings,
   functionsUrl: string,
 ): Backend {
   return {
@@ -26,13 +26,16 @@ export function createFirebaseBackend(
       }
     },
 
-    subscribeToRevision: (uid, listener) =>
-      onSnapshot(
-        doc(firestore, 'users', uid),
+    subscribeToRevision(uid, listener) {
+      // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps it out of the launch
+      const sdk: typeof import('firebase/firestore') = require('firebase/firestore');
+      return sdk.onSnapshot(
+        sdk.doc(sdk.initializeFirestore(functions.app, firestoreSettings), 'users', uid),
         (snapshot) => listener(snapshot.get('revision') ?? 0),
         // The rules end the subscription when the user signs out. The SDK retries network errors.
         () => undefined,
-      ),
+      );
+    },
 
     getFunctionUrl: (functionName) => `${functionsUrl}/${functionName}`,
   };

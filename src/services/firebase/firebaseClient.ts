@@ -1,6 +1,6 @@
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, inMemoryPersistence, type Persistence } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore';
+import type { FirestoreSettings } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '../../domain/functionsUrl';
@@ -12,7 +12,7 @@ import type { Services } from '../Services';
 export interface FirebaseClient {
   auth: Auth;
   stagingAuth: Auth;
-  firestore: Firestore;
+  firestoreSettings: FirestoreSettings;
   functions: Functions;
 }
 
@@ -27,18 +27,18 @@ export function createFirebaseClient(
   return {
     auth: initializeAuth(app, { persistence }),
     stagingAuth: initializeAuth(stagingApp, { persistence: inMemoryPersistence }),
-    firestore: getFirestore(app),
+    firestoreSettings: {},
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }
 
 export function createFirebaseServices(
-  { auth, stagingAuth, firestore, functions }: FirebaseClient,
+  { auth, stagingAuth, firestoreSettings, functions }: FirebaseClient,
   functionsUrl: string,
   identityProviders: IdentityProviders,
 ): Pick<Services, 'auth' | 'backend'> {
   return {
     auth: createFirebaseAuth(auth, stagingAuth, identityProviders),
-    backend: createFirebaseBackend(functions, firestore, functionsUrl),
+    backend: createFirebaseBackend(functions, firestoreSettings, functionsUrl),
   };
 }

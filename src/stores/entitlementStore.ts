@@ -13,7 +13,7 @@ import {
 import { createTaskQueue } from '../domain/taskQueue';
 import type { PurchaseResult } from '../services/billing/BillingService';
 
-export type RestoreResult = 'restored' | 'notFound' | 'cancelled';
+type RestoreResult = 'restored' | 'notFound' | 'cancelled';
 
 interface EntitlementSnapshot {
   isPremium: boolean;

@@ -1,6 +1,6 @@
 export const THEME_PACKS = ['landscapes', 'neon', 'glass', 'gradient', 'minimal'] as const;
 
-export type ThemePack = (typeof THEME_PACKS)[number];
+type ThemePack = (typeof THEME_PACKS)[number];
 
 export interface ArtworkFrame {
   width: number;

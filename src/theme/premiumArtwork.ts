@@ -109,8 +109,8 @@ export function renderGlass(frame: ArtworkFrame, { colors, orbs, frostedColors }
 
   if (!hasEdges(frame)) {
     const discs = [
-      renderCircle(frame, { ...orbs[0], x: 1.08, y: 0.36 }, size * 0.26, `${sheen} ${edge}`),
-      renderCircle(frame, { ...orbs[1], x: -0.06, y: 0.84 }, size * 0.22, `${sheen} ${edge}`),
+      renderCircle(frame, { ...orbs[0], x: 1.14, y: 0.56 }, frame.width * 0.26, `${sheen} ${edge}`),
+      renderCircle(frame, { ...orbs[1], x: -0.1, y: 0.86 }, frame.width * 0.22, `${sheen} ${edge}`),
     ];
     return background + frostedOrbs + discs.join('');
   }

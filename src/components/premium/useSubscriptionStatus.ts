@@ -25,7 +25,7 @@ export function useSubscriptionStatus() {
   const { runAction } = useAction('premium.notices.unreachable');
   const state = useStore(entitlement);
   const { expiresAt } = state.entitlement;
-  const expiryDate = expiresAt && formatDate(toLocalMs(Date.parse(expiresAt), timeZone), 'long');
+  const expiryDate = expiresAt && formatDate(toLocalMs(Date.parse(expiresAt), timeZone), 'medium');
 
   return {
     periodText: expiryDate ? t('premium.status.until', { date: expiryDate }) : undefined,

@@ -49,14 +49,14 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     // The number is above, and the label below, a landscape's sun.
     justifyContent: 'space-between',
-    paddingTop: 7,
+    paddingTop: 5,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  number: { fontSize: 28, lineHeight: 34 },
+  number: { fontSize: 26, lineHeight: 32 },
   longNumber: { fontSize: 18, lineHeight: 28 },
   label: { fontSize: 11, lineHeight: 14 },
-  icon: { position: 'absolute', top: 14, end: spacing.md },
+  icon: { position: 'absolute', top: 13, end: spacing.md },
 });

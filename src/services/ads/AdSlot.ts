@@ -8,9 +8,9 @@ export interface AppUsage {
   widgetCount: number;
 }
 
-export type AdRequest = { isPersonalised: false } | { isPersonalised: true; usage: AppUsage };
+type AdRequest = { isPersonalised: false } | { isPersonalised: true; usage: AppUsage };
 
-export interface Ad {
+interface Ad {
   /** Marks the banner as an advertisement. */
   label: string;
   text: string;

@@ -5,9 +5,9 @@ export function registerCleanup(cleanup) {
   cleanupFunctions.push(cleanup);
 }
 
-export async function runCleanup() {
+async function runCleanup() {
   for (const cleanup of cleanupFunctions.splice(0).reverse()) await cleanup();
 }
 
-// Benchmarks use these helpers outside Jest, and call `runCleanup` themselves.
+// Scripts use these helpers outside Jest.
 globalThis.afterEach?.(runCleanup);

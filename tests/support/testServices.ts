@@ -44,7 +44,7 @@ const nodeCryptography = {
   },
 };
 
-export function createMemoryDirectory() {
+function createMemoryDirectory() {
   const files = new Map();
   return {
     files,

@@ -12,7 +12,5 @@ export const reminderSchema = z.object({
   enabled: z.boolean(),
 });
 
-export type ReminderContent = z.infer<typeof reminderSchema>;
-
 /** A row of the Editor's reminder list. It has a record id before it is saved. */
-export type ReminderDraft = Omit<ReminderContent, 'eventId'> & { id: string };
+export type ReminderDraft = Omit<z.infer<typeof reminderSchema>, 'eventId'> & { id: string };

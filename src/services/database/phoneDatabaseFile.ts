@@ -3,7 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseFile } from './DatabaseFile';
 
-export const DATABASE_NAME = 'yonday.db';
+const DATABASE_NAME = 'yonday.db';
 
 /** expo-sqlite's default directory is SQLite/ in the document directory on both platforms. */
 function getFile(name: string): File {

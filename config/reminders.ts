@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { getSoundFileName, SOUND_IDS } from '../src/domain/reminders/sounds';
+import { englishBundle } from '../src/i18n/bundles';
 import { PALETTES } from '../src/theme/tokens';
 
 export const remindersAndroidPermissions = ['android.permission.SCHEDULE_EXACT_ALARM'];
@@ -17,8 +18,7 @@ export const remindersPlugins: NonNullable<ExpoConfig['plugins']> = [
   [
     'expo-calendar',
     {
-      calendarPermission:
-        'Yonday reads your calendar on this phone to suggest birthdays, trips and other dates to count down to.',
+      calendarPermission: englishBundle.permissionPrompts.calendar,
       remindersPermission: false,
     },
   ],

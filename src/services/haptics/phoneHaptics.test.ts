@@ -1,7 +1,7 @@
 import { impactAsync, notificationAsync } from 'expo-haptics';
 
-import { phoneHaptics } from './phoneHaptics';
 import { HAPTIC_PATTERNS } from '../../domain/settings';
+import { phoneHaptics } from './phoneHaptics';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -17,7 +17,7 @@ test.each([
   ['crisp', ['rigid']],
   ['heartbeat', ['heavy', 'light']],
 ])('an action in the %s pattern plays the impacts %j', async (pattern, expectedStyles) => {
-  await phoneHaptics.play('action', pattern);
+  await Promise.all([phoneHaptics.play('action', pattern), jest.advanceTimersByTimeAsync(1000)]);
   expect(impactAsync.mock.calls.flat()).toEqual(expectedStyles);
 });
 

@@ -1,5 +1,5 @@
 // Usage: tsx dev/scripts/generateLicences.ts <outputDirectory of `expo export --source-maps`>
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { dependencies } from '../../package.json';
@@ -50,14 +50,15 @@ function unwrapText(text: string): string {
 }
 
 const exportDirectory = process.argv[2];
-if (!exportDirectory || !existsSync(exportDirectory)) {
-  throw new Error(`Expected the output directory of expo export, received "${exportDirectory}"`);
+const bundledDirectories = exportDirectory ? listBundledPackageDirectories(exportDirectory) : [];
+if (bundledDirectories.length === 0) {
+  throw new Error(`Expected source maps from expo export in the directory "${exportDirectory}"`);
 }
 
 // A direct dependency can ship native code without appearing in a source map.
 const packageDirectories = new Set([
   ...Object.keys(dependencies).map((name) => `node_modules/${name}/`),
-  ...listBundledPackageDirectories(exportDirectory),
+  ...bundledDirectories,
 ]);
 const noticesByName = new Map(
   [...[...packageDirectories].map(readNotice), readSqlCipherNotice()].map((notice) => [

@@ -17,7 +17,7 @@ const APP_NAME = 'Yonday';
 export const PREVIEW_OVERLAP = 64;
 /** Keeps the text above the sun and the ridges. */
 const LANDSCAPE_HEIGHT = 160;
-/** In a shorter window, the name gives way to the preview after the first step. */
+/** A shorter window has a lower landscape, and shows the name on the first step only. */
 const MIN_FULL_HEIGHT = 760;
 
 interface OnboardingHeroProps {
@@ -30,7 +30,7 @@ export function OnboardingHero({ theme, onBack }: OnboardingHeroProps) {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = onBack !== undefined && height / fontScale < MIN_FULL_HEIGHT;
+  const isShort = height / fontScale < MIN_FULL_HEIGHT;
   const color = theme.textColor;
 
   return (
@@ -41,7 +41,11 @@ export function OnboardingHero({ theme, onBack }: OnboardingHeroProps) {
         entering={FadeIn.duration(durations.normal)}
         style={StyleSheet.absoluteFill}
       >
-        <ThemeArtwork theme={theme} layout="hero" bottomInset={PREVIEW_OVERLAP / 2} />
+        <ThemeArtwork
+          theme={theme}
+          layout={isShort ? 'backdrop' : 'hero'}
+          bottomInset={PREVIEW_OVERLAP / 2}
+        />
       </Animated.View>
       <ScreenHeader
         start={
@@ -55,8 +59,8 @@ export function OnboardingHero({ theme, onBack }: OnboardingHeroProps) {
           )
         }
       />
-      {!isCompact && (
-        <View style={styles.brand}>
+      {(!isShort || !onBack) && (
+        <View style={[styles.brand, !isShort && styles.aboveLandscape]}>
           <AppText variant="display" color={color} maxFontSizeMultiplier={1} style={styles.name}>
             {APP_NAME}
           </AppText>
@@ -76,9 +80,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: -sizes.header / 2,
-    marginBottom: LANDSCAPE_HEIGHT - PREVIEW_OVERLAP,
     paddingHorizontal: spacing.section,
     pointerEvents: 'none',
   },
+  aboveLandscape: { marginBottom: LANDSCAPE_HEIGHT - PREVIEW_OVERLAP },
   name: { fontSize: 48, lineHeight: 62 },
 });

@@ -1,5 +1,5 @@
-import type { FakeDevice, PermissionStatus } from './fakeDevice';
 import type { AppLockService, AuthenticationResult } from '../src/services/appLock/AppLockService';
+import type { FakeDevice, PermissionStatus } from './fakeDevice';
 
 const RESULTS: Record<PermissionStatus, AuthenticationResult> = {
   granted: 'success',

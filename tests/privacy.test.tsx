@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { addReminder, createServicesWithPermissions } from './support/reminders';
-import { advanceTime, press, renderApp, typeText } from './support/renderApp';
 import { formatDiagnostics } from '../src/domain/diagnostics';
 import { PALETTES } from '../src/theme/tokens';
+import { addReminder, createServicesWithPermissions } from './support/reminders';
+import { advanceTime, press, renderApp, typeText } from './support/renderApp';
 
 const TRIP = { id: 'trip', title: 'Secret trip' };
 

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
-import { useRecords } from './useRecords';
-import { useTimedValue } from './useTick';
 import { type Achievement, listAchievements } from '../domain/achievements';
 import { MINUTE_MS } from '../domain/time/localTime';
 import { visitStreak } from '../stores/achievementStore';
+import { useRecords } from './useRecords';
+import { useTimedValue } from './useTick';
 
 export function useAchievements(): Achievement[] {
   const tables = useRecords((data) => data.active);

@@ -1,6 +1,6 @@
-import type { Locale } from './locale';
 import type { Publisher } from '../domain/publisher';
 import { parseDate } from '../domain/time/calendar';
+import type { Locale } from './locale';
 
 /** Update this whenever the English text of either document changes. */
 const REVISION_DATE = '2027-01-10';

@@ -1,9 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { subscribeToResume } from './deviceStore';
-import { defineDeviceValue } from './deviceValue';
-import type { RecordData } from './recordStore';
-import type { CoreStores, Stores } from './Stores';
 import {
   type Achievement,
   type AchievementCode,
@@ -15,6 +11,10 @@ import type { RecordEdit } from '../domain/records/recordTypes';
 import { createTaskQueue } from '../domain/taskQueue';
 import { getDateAt } from '../domain/time/calendar';
 import { addVisit, visitStreakSchema } from '../domain/visitStreak';
+import { subscribeToResume } from './deviceStore';
+import { defineDeviceValue } from './deviceValue';
+import type { RecordData } from './recordStore';
+import type { CoreStores, Stores } from './Stores';
 
 export const visitStreak = defineDeviceValue('visitStreak', visitStreakSchema.nullable(), null);
 

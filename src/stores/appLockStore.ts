@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CoreStores } from './Stores';
 import { MINUTE_MS } from '../domain/time/localTime';
 import type { AuthenticationResult } from '../services/appLock/AppLockService';
+import type { CoreStores } from './Stores';
 
 const LOCK_TIMEOUT_MS = MINUTE_MS;
 

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { SettingsStore } from './settingsStore';
 import {
   type LogEntry,
   logEntrySchema,
@@ -10,6 +9,7 @@ import {
 import { createTaskQueue } from '../domain/taskQueue';
 import { BackendError } from '../services/backend/Backend';
 import type { Services } from '../services/Services';
+import type { SettingsStore } from './settingsStore';
 
 const STORAGE_KEY = 'diagnosticsLog';
 

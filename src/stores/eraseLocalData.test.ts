@@ -1,11 +1,11 @@
-import { eraseLocalData } from './eraseLocalData';
-import { queuedReports } from './reportStore';
 import { signInTestUser } from '../../tests/support/fakeCloud';
 import { addReminder } from '../../tests/support/reminders';
 import { createTestServices } from '../../tests/support/testServices';
 import { addEvent, launchStores, openStores } from '../../tests/support/testStores';
 import { listAllRecords } from '../domain/records/recordTables';
 import { settingsSchema } from '../domain/settings';
+import { eraseLocalData } from './eraseLocalData';
+import { queuedReports } from './reportStore';
 
 test('no record remains after a restart, deleted or not', async () => {
   const stores = await launchStores();

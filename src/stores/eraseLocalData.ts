@@ -1,6 +1,6 @@
-import type { Stores } from './Stores';
 import { listAllRecords } from '../domain/records/recordTables';
 import { settingsSchema } from '../domain/settings';
+import type { Stores } from './Stores';
 
 /**
  * Returns the app to its state after installation. Nothing is deleted from the account, because

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { defineDeviceValue } from './deviceValue';
-import type { CoreStores, Stores } from './Stores';
 import type { Diagnostics } from '../domain/diagnostics';
 import { type IssueReport, issueReportSchema } from '../domain/issueReport';
 import { createTaskQueue } from '../domain/taskQueue';
+import { defineDeviceValue } from './deviceValue';
+import type { CoreStores, Stores } from './Stores';
 
 export const queuedReports = defineDeviceValue('queuedReports', z.array(issueReportSchema), []);
 

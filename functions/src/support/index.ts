@@ -1,10 +1,10 @@
 import { onRequest } from 'firebase-functions/https';
 
-import { serveLegalPage } from './legalPage';
-import { submitIssueReport } from './submitIssueReport';
 import { issueReportSchema } from '../../../src/domain/issueReport';
 import { createPublicCallable } from '../common/callable';
 import type { FunctionDependencies } from '../common/dependencies';
+import { serveLegalPage } from './legalPage';
+import { submitIssueReport } from './submitIssueReport';
 
 export function createSupportFunctions(dependencies: FunctionDependencies) {
   return {

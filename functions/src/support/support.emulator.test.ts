@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { renderLegalPage } from './legalPage';
-import { submitIssueReport } from './submitIssueReport';
 import { fakeAppInfo } from '../../../dev/fakeAppInfo';
 import { getLegalText } from '../../../src/i18n/legalText';
 import { createAdminDependencies } from '../../../tests/support/emulatorAdmin';
@@ -12,6 +10,8 @@ import {
 } from '../../../tests/support/emulatorClient';
 import { launchStores } from '../../../tests/support/testStores';
 import { getViewerLocale } from '../sharing/page/getViewerLocale';
+import { renderLegalPage } from './legalPage';
+import { submitIssueReport } from './submitIssueReport';
 
 function buildReport(fields = {}) {
   const content = { category: 'bug', text: 'The widget is blank', replyAddress: '' };

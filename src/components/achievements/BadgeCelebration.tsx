@@ -5,7 +5,6 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { BADGE_LOOKS } from './badgeLooks';
 import type { AchievementCode } from '../../domain/achievements';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useDevice, useLocale, useSettings, useStores } from '../../hooks/useStores';
@@ -17,6 +16,7 @@ import { Icon } from '../common/Icon';
 import { Illustration } from '../common/Illustration';
 import { OverlaysHiddenContext } from '../common/Overlay';
 import { Touchable } from '../common/Touchable';
+import { BADGE_LOOKS } from './badgeLooks';
 
 const DISPLAY_DURATION_MS = 4000;
 

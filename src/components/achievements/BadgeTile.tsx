@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { BADGE_LOOKS } from './badgeLooks';
 import type { Achievement } from '../../domain/achievements';
 import { toLocalMs } from '../../domain/time/localTime';
 import { useDevice, useLocale } from '../../hooks/useStores';
@@ -11,6 +10,7 @@ import { Icon } from '../common/Icon';
 import { Illustration } from '../common/Illustration';
 import { Surface } from '../common/Surface';
 import { ProgressRing } from '../progress/ProgressRing';
+import { BADGE_LOOKS } from './badgeLooks';
 
 const MEDAL_SIZE = 92;
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { PREVIEW_OVERLAP } from './OnboardingHero';
 import { durations, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { columnStyles } from '../common/Screen';
+import { PREVIEW_OVERLAP } from './OnboardingHero';
 
 interface OnboardingStepProps {
   /** Overlaps the hero's artwork. */

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SAMPLE_EMOJI } from './SampleEventCard';
 import { useLocale } from '../../hooks/useStores';
 import { radii, shadows } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Illustration } from '../common/Illustration';
 import { Surface } from '../common/Surface';
+import { SAMPLE_EMOJI } from './SampleEventCard';
 
 export function SampleNotification() {
   const { t } = useLocale();

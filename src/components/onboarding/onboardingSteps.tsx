@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { OnboardingStep } from './OnboardingStep';
-import { SampleEventCard } from './SampleEventCard';
-import { SampleNotification } from './SampleNotification';
 import { useLocale, useSettings } from '../../hooks/useStores';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { spacing } from '../../theme/tokens';
 import { Section } from '../common/Section';
 import { ThemeSwatches } from '../event/ThemeSwatches';
 import { LanguageRow } from '../settings/LanguageRow';
+import { OnboardingStep } from './OnboardingStep';
+import { SampleEventCard } from './SampleEventCard';
+import { SampleNotification } from './SampleNotification';
 
 export function WelcomeStep() {
   const { t } = useLocale();

@@ -2,11 +2,11 @@ import { type ReactNode, useSyncExternalStore } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { LockScreen } from './LockScreen';
 import { useDevice, useSettings, useStores } from '../../hooks/useStores';
 import { LANDSCAPE_THEMES } from '../../theme/landscapeThemes';
 import { OverlaysHiddenContext } from '../common/Overlay';
 import { ThemeArtwork } from '../event/ThemeArtwork';
+import { LockScreen } from './LockScreen';
 
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);

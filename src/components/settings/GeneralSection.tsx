@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { LanguageRow } from './LanguageRow';
 import { APPEARANCES } from '../../domain/settings';
 import { useLocale, useSettings } from '../../hooks/useStores';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
@@ -8,6 +7,7 @@ import { PickerRow } from '../common/PickerRow';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
+import { LanguageRow } from './LanguageRow';
 
 const APPEARANCE_ICONS = {
   system: 'contrast-outline',

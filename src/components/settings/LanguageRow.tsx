@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { LanguageSheet } from './LanguageSheet';
 import { useLocale } from '../../hooks/useStores';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { Row } from '../common/Row';
+import { LanguageSheet } from './LanguageSheet';
 
 export function LanguageRow() {
   const { t, language } = useLocale();

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FakeDevice } from './fakeDevice';
 import { BackendError } from '../src/services/backend/Backend';
 import type { FileDirectory } from '../src/services/fileDirectory/FileDirectory';
 import type { MediaStore } from '../src/services/mediaStore/MediaStore';
+import type { FakeDevice } from './fakeDevice';
 
 export interface FakeMediaStore extends MediaStore {
   controls: StoreApi<{ shouldFail: boolean }>;

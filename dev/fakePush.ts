@@ -1,5 +1,5 @@
-import type { FakeDevice } from './fakeDevice';
 import type { PushService } from '../src/services/push/PushService';
+import type { FakeDevice } from './fakeDevice';
 
 export interface FakePush extends PushService {
   emitMessage(): void;

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useRecords } from './useRecords';
-import { useDevice, useSettings, useStores } from './useStores';
-import { useTick } from './useTick';
 import { type Conflict, listConflicts } from '../domain/sync/conflicts';
 import { MINUTE_MS } from '../domain/time/localTime';
 import type { SyncState } from '../stores/syncStore';
+import { useRecords } from './useRecords';
+import { useDevice, useSettings, useStores } from './useStores';
+import { useTick } from './useTick';
 
 export type SyncObstacle = 'offline' | 'unreachable' | 'signInExpired';
 

@@ -1,6 +1,3 @@
-import { formatOccurrence } from './eventText';
-import type { Locale } from './locale';
-import { formatOffset } from './reminderText';
 import { getOccurrence } from '../domain/occurrences';
 import { toKnownCategory } from '../domain/records/event';
 import { countCharacters } from '../domain/records/fields';
@@ -8,6 +5,9 @@ import type { EventRecord, StoredRecord } from '../domain/records/recordTypes';
 import { toKnownSound } from '../domain/reminders/sounds';
 import type { Conflict } from '../domain/sync/conflicts';
 import { toLocalMs } from '../domain/time/localTime';
+import { formatOccurrence } from './eventText';
+import type { Locale } from './locale';
+import { formatOffset } from './reminderText';
 
 export interface VersionField {
   label: string;

@@ -20,7 +20,7 @@ export interface RecordDocument {
   purgeAtMs: number | null;
 }
 
-export interface AccountWrite {
+interface AccountWrite {
   counters: AccountCounters;
   putDocuments?: RecordDocument[];
   removeKeys?: string[];
@@ -44,7 +44,7 @@ export interface AccountTransaction {
   write(change: AccountWrite): void;
 }
 
-export type AccountTask<Result> = (transaction: AccountTransaction) => Promise<Result>;
+type AccountTask<Result> = (transaction: AccountTransaction) => Promise<Result>;
 
 /** Firestore in production. The 1,000-seed simulation supplies one in memory. */
 export interface SyncStorage {

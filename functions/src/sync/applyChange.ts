@@ -1,7 +1,3 @@
-import type { PushBatch } from './pushBatch';
-import { createLosingVersion } from './recordDocuments';
-import type { RecordDocument } from './SyncStorage';
-import { createRejection } from './validateChange';
 import {
   type Change,
   formatKey,
@@ -13,6 +9,10 @@ import {
   resolveConcurrentEdits,
 } from '../../../src/domain/sync/resolveConcurrentEdits';
 import { findSyncRules } from '../../../src/domain/sync/versions';
+import type { PushBatch } from './pushBatch';
+import { createLosingVersion } from './recordDocuments';
+import type { RecordDocument } from './SyncStorage';
+import { createRejection } from './validateChange';
 
 const SERVER_DEVICE_ID = 'server';
 

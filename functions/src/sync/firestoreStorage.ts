@@ -6,9 +6,9 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 
-import type { AccountTransaction, RecordDocument, SyncStorage } from './SyncStorage';
 import { formatKey } from '../../../src/domain/sync/protocol';
 import { assertAccountActive } from '../common/deletedAccounts';
+import type { AccountTransaction, RecordDocument, SyncStorage } from './SyncStorage';
 
 // The version is stored as JSON text, because Firestore refuses some valid JSON, such as nested
 // arrays, that a newer app version may send.

@@ -1,11 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { createFirestoreStorage } from './firestoreStorage';
-import { getMedia, putMedia, removeMedia } from './media';
-import { pullChanges } from './pullChanges';
-import { purgeRecords } from './purgeRecords';
-import { pushChanges } from './pushChanges';
 import {
   mediaPathRequestSchema,
   pullRequestSchema,
@@ -14,6 +9,11 @@ import {
 } from '../../../src/domain/sync/protocol';
 import { createSignedInCallable } from '../common/callable';
 import type { FunctionDependencies } from '../common/dependencies';
+import { createFirestoreStorage } from './firestoreStorage';
+import { getMedia, putMedia, removeMedia } from './media';
+import { pullChanges } from './pullChanges';
+import { purgeRecords } from './purgeRecords';
+import { pushChanges } from './pushChanges';
 
 /** Stops one account's records from reaching another if the user switches during a request. */
 function assertExpectedUid({ expectedUid }: { expectedUid: string }, uid: string): void {

@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 
-import type { AccountTransaction, SyncStorage } from './SyncStorage';
 import { formatKey, MAX_ACCOUNT_PHOTO_COUNT } from '../../../src/domain/sync/protocol';
+import type { AccountTransaction, SyncStorage } from './SyncStorage';
 
 /** The stored photos among `paths` that no record refers to, apart from those of `ignoredKeys`. */
 export async function filterUnreferencedPhotos(

@@ -1,10 +1,10 @@
-import type { SyncStorage } from './SyncStorage';
 import {
   MAX_PULL_RECORD_COUNT,
   type PullRequest,
   type PullResponse,
   takeBatch,
 } from '../../../src/domain/sync/protocol';
+import type { SyncStorage } from './SyncStorage';
 
 export function pullChanges(
   storage: SyncStorage,

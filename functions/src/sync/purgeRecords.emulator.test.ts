@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { getMedia, putMedia } from './media';
 import { DAY_MS } from '../../../src/domain/time/localTime';
 import { buildChange, createSyncApi } from '../../../tests/support/sync/changes';
 import { createFirestoreServer } from '../../../tests/support/sync/emulatorSync';
 import { TEST_NOW } from '../../../tests/support/testServices';
 import { buildEvent } from '../../../tests/support/testStores';
+import { getMedia, putMedia } from './media';
 
 const PHOTO_EVENT = buildEvent({ backgroundUrl: 'photo.jpg' });
 const REMINDER_CHANGE = buildChange({

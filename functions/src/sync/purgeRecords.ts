@@ -1,7 +1,7 @@
+import { formatKey } from '../../../src/domain/sync/protocol';
 import { filterUnreferencedPhotos } from './media';
 import { formatEventKey } from './recordDocuments';
 import type { AccountTransaction, RecordDocument, SyncStorage } from './SyncStorage';
-import { formatKey } from '../../../src/domain/sync/protocol';
 
 const PURGE_BATCH_SIZE = 100;
 

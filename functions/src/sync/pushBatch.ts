@@ -1,7 +1,7 @@
-import { formatEventKey, getEventId, getPurgeAtMs, listPhotoPaths } from './recordDocuments';
-import type { AccountCounters, AccountTransaction, RecordDocument } from './SyncStorage';
 import { formatKey, type Version } from '../../../src/domain/sync/protocol';
 import type { DeviceEdit } from '../../../src/domain/sync/resolveConcurrentEdits';
+import { formatEventKey, getEventId, getPurgeAtMs, listPhotoPaths } from './recordDocuments';
+import type { AccountCounters, AccountTransaction, RecordDocument } from './SyncStorage';
 
 const MAX_SEEN_MUTATION_COUNT = 100;
 

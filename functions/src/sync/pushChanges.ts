@@ -1,7 +1,3 @@
-import { applyChange } from './applyChange';
-import { PushBatch } from './pushBatch';
-import type { SyncStorage } from './SyncStorage';
-import { validateChange } from './validateChange';
 import {
   type Change,
   formatKey,
@@ -10,6 +6,10 @@ import {
   type PushResponse,
   type Rejection,
 } from '../../../src/domain/sync/protocol';
+import { applyChange } from './applyChange';
+import { PushBatch } from './pushBatch';
+import type { SyncStorage } from './SyncStorage';
+import { validateChange } from './validateChange';
 
 function isChange(result: Change | Rejection): result is Change {
   return !('status' in result);

@@ -1,9 +1,9 @@
-import { ConflictBanner } from './ConflictBanner';
-import { SyncNoticeBanner } from './SyncNoticeBanner';
-import { useEventSyncNotice } from './useEventSyncNotice';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { useLocale } from '../../hooks/useStores';
 import { useConflicts } from '../../hooks/useSync';
+import { ConflictBanner } from './ConflictBanner';
+import { SyncNoticeBanner } from './SyncNoticeBanner';
+import { useEventSyncNotice } from './useEventSyncNotice';
 
 export function EventSyncBanner({ event }: { event: EventRecord }) {
   const { t } = useLocale();

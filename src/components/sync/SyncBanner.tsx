@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ConflictBanner } from './ConflictBanner';
-import { SyncNoticeBanner } from './SyncNoticeBanner';
-import { TransferProgress } from './TransferProgress';
 import { useLocale } from '../../hooks/useStores';
 import { useConflicts, useSync, useSyncObstacle } from '../../hooks/useSync';
 import { spacing } from '../../theme/tokens';
 import { columnStyles } from '../common/Screen';
 import { Surface } from '../common/Surface';
+import { ConflictBanner } from './ConflictBanner';
+import { SyncNoticeBanner } from './SyncNoticeBanner';
+import { TransferProgress } from './TransferProgress';
 
 /** Shows at most one of these on Home: a long transfer, a conflict, edits that cannot be sent. */
 export function SyncBanner() {

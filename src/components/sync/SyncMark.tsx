@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { useEventSyncNotice } from './useEventSyncNotice';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { useConflicts } from '../../hooks/useSync';
 import { Icon } from '../common/Icon';
+import { useEventSyncNotice } from './useEventSyncNotice';
 
 interface SyncMarkProps {
   event: EventRecord;

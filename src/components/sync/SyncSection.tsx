@@ -1,8 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
-import { type SyncNotice, SyncNoticeBanner } from './SyncNoticeBanner';
-import { TransferProgress } from './TransferProgress';
 import { MAX_ACCOUNT_PHOTO_COUNT } from '../../domain/sync/protocol';
 import { MINUTE_MS } from '../../domain/time/localTime';
 import { useDevice, useLocale, useSettings, useStores } from '../../hooks/useStores';
@@ -15,6 +13,8 @@ import type { SyncStatus } from '../../stores/sync/syncStatus';
 import { Row } from '../common/Row';
 import { Section, SectionBlock } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
+import { type SyncNotice, SyncNoticeBanner } from './SyncNoticeBanner';
+import { TransferProgress } from './TransferProgress';
 
 function listNotices(status: SyncStatus, obstacle: SyncObstacle | null): SyncNotice[] {
   const reasons = Object.values(status.rejectedEdits).map(({ reason }) => reason);

@@ -1,6 +1,6 @@
-import type { SyncNotice } from './SyncNoticeBanner';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { useSync, useSyncedUid, useSyncObstacle } from '../../hooks/useSync';
+import type { SyncNotice } from './SyncNoticeBanner';
 
 /** Why the event is not backed up. An edit that is simply on its way gives no notice. */
 export function useEventSyncNotice(event: EventRecord): SyncNotice | null {

@@ -1,6 +1,6 @@
+import { DAY_MS } from '../time/localTime';
 import { listAllRecords, type RecordCollection } from './recordTables';
 import type { StoredRecord } from './recordTypes';
-import { DAY_MS } from '../time/localTime';
 
 export const DELETED_RETENTION_DAYS = 30;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { cursorSchema, INITIAL_CURSOR } from './protocol';
 import type { RecordKey, StoredRecord } from '../records/recordTypes';
+import { cursorSchema, INITIAL_CURSOR } from './protocol';
 
 /** What one device knows of its exchange with one account. It commits with the records. */
 export const checkpointSchema = z.object({

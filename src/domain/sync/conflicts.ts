@@ -1,6 +1,6 @@
-import { toStoredRecord } from './versions';
 import { findRecord, type RecordCollection } from '../records/recordTables';
 import type { EventRecord, RecordEdit, StoredRecord } from '../records/recordTypes';
+import { toStoredRecord } from './versions';
 
 type LosingVersion = StoredRecord<'losingVersion'>;
 

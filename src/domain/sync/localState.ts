@@ -1,6 +1,6 @@
-import type { Checkpoint } from './checkpoint';
 import { listAllRecords, type RecordCollection } from '../records/recordTables';
 import type { RecordKey, StoredRecord } from '../records/recordTypes';
+import type { Checkpoint } from './checkpoint';
 
 /** The device's side of the exchange with the account `uid`. */
 export interface LocalState {

@@ -8,7 +8,7 @@ export const MAX_PULL_RECORD_COUNT = 500;
 /** The JSON length of one record's content. The longest valid capsule needs about 31,000. */
 export const MAX_CONTENT_LENGTH = 40_000;
 /** The JSON length of the records in one push or one page. */
-export const MAX_BATCH_LENGTH = 1_000_000;
+const MAX_BATCH_LENGTH = 1_000_000;
 export const MAX_SUPERSEDED_MUTATION_COUNT = 20;
 export const MAX_ACCOUNT_PHOTO_COUNT = 200;
 
@@ -31,7 +31,7 @@ export const changeSchema = versionSchema.extend({
   supersededMutationIds: z.array(idSchema).max(MAX_SUPERSEDED_MUTATION_COUNT),
 });
 
-export const serverRecordSchema = versionSchema.extend({ revision: revisionSchema });
+const serverRecordSchema = versionSchema.extend({ revision: revisionSchema });
 
 /** Only ever compared with the token's uid, which may have changed since the request was built. */
 const expectedUidSchema = z.string().max(128);

@@ -1,9 +1,9 @@
+import { findRecord, listAllRecords } from '../records/recordTables';
+import type { StoredRecord } from '../records/recordTypes';
 import type { SyncUpdate } from './checkpoint';
 import { addLocalChildren, type LocalState } from './localState';
 import { formatKey, type PullResponse } from './protocol';
 import { toStoredRecord } from './versions';
-import { findRecord, listAllRecords } from '../records/recordTables';
-import type { StoredRecord } from '../records/recordTypes';
 
 export function isLastPage({ cursor, latestRevision }: PullResponse): boolean {
   return cursor.revision === latestRevision;

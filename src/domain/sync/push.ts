@@ -1,3 +1,5 @@
+import { findRecord } from '../records/recordTables';
+import type { RecordKey, StoredRecord } from '../records/recordTypes';
 import type { Checkpoint, SyncUpdate } from './checkpoint';
 import { addLocalChildren, type LocalState } from './localState';
 import {
@@ -9,8 +11,6 @@ import {
   takeBatch,
 } from './protocol';
 import { toStoredRecord, toVersion } from './versions';
-import { findRecord } from '../records/recordTables';
-import type { RecordKey, StoredRecord } from '../records/recordTypes';
 
 function toChange(record: StoredRecord, { sentMutationIds }: Checkpoint): Change {
   const sentIds = sentMutationIds[formatKey(record)] ?? [];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { ServerRecord, Version } from './protocol';
 import { RECORD_TYPE_NAMES, RECORD_TYPES, type StoredRecord } from '../records/recordTypes';
+import type { ServerRecord, Version } from './protocol';
 
 type Content = Version['content'];
 

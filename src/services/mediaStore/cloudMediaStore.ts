@@ -1,8 +1,8 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 
-import type { MediaStore } from './MediaStore';
 import { getMediaResponseSchema } from '../../domain/sync/protocol';
 import type { Backend } from '../backend/Backend';
+import type { MediaStore } from './MediaStore';
 
 export function createCloudMediaStore(backend: Backend): MediaStore {
   return {

@@ -10,7 +10,7 @@ export interface SyncProgress {
   fraction: number;
 }
 
-export interface RejectedEdit {
+interface RejectedEdit {
   mutationId: string;
   eventId: string;
   reason: Rejection['reason'];

@@ -1,9 +1,9 @@
+import { INITIAL_CURSOR } from '../../../src/domain/sync/protocol';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/time/localTime';
 import { createSeededRandom } from './seededRandom';
 import { makeRandomEdit } from './simulatedEdits';
 import { createSimulatedPhone } from './simulatedPhone';
 import { assertConverged, assertNoEditLost } from './simulationChecks';
-import { INITIAL_CURSOR } from '../../../src/domain/sync/protocol';
-import { DAY_MS, HOUR_MS } from '../../../src/domain/time/localTime';
 
 const PHASE_STEP_COUNT = 50;
 const ABSENCE_DAYS = 40;

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 
-import { getLabel } from './simulatedEdits';
 import { listAllRecords } from '../../../src/domain/records/recordTables';
 import { formatKey } from '../../../src/domain/sync/protocol';
 import { toStoredRecord } from '../../../src/domain/sync/versions';
 import { DAY_MS } from '../../../src/domain/time/localTime';
+import { getLabel } from './simulatedEdits';
 
 /** What a user can see. A wrong clock moves the expiry of a losing version by up to a day. */
 function listVisibleRecords(records, nowMs) {

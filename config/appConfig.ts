@@ -1,12 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
+import { PALETTES } from '../src/theme/tokens';
 import { localesPlugin, nativeLocales } from './locales';
 import { privacyBlockedPermissions, privacyPlugins } from './privacy';
 import { remindersAndroidPermissions, remindersPlugins } from './reminders';
 import { getLinkConfig } from './sharing';
 import { widgetEntitlements, widgetInfoPlist, widgetPlugins } from './widgets';
-import { PALETTES } from '../src/theme/tokens';
 
 const APP_ID = 'com.yonday.app';
 

@@ -1,6 +1,6 @@
-import type { createFakeServices } from './fakeServices';
 import { useBaseStores } from '../src/hooks/useStores';
 import type { Services } from '../src/services/Services';
+import type { createFakeServices } from './fakeServices';
 
 type FakeServices = ReturnType<typeof createFakeServices>;
 

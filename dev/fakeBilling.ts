@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FakeDevice } from './fakeDevice';
-import type { FakePurchase } from './fakePurchase';
 import { NO_SUBSCRIPTION } from '../src/domain/entitlement';
 import { DAY_MS } from '../src/domain/time/localTime';
 import type { BillingService, Plan, PurchaseResult } from '../src/services/billing/BillingService';
 import type { KeyValueStore } from '../src/services/keyValueStore/KeyValueStore';
+import type { FakeDevice } from './fakeDevice';
+import type { FakePurchase } from './fakePurchase';
 
 const STORAGE_KEY = 'fakeBilling';
 const PERIOD_MS = 30 * DAY_MS;

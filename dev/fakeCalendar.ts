@@ -1,8 +1,8 @@
-import type { FakeDevice } from './fakeDevice';
-import { createFakePermission } from './fakePermission';
 import type { CalendarEntry } from '../src/domain/suggestions/calendarEntry';
 import { DAY_MS, floorToDay, HOUR_MS } from '../src/domain/time/localTime';
 import type { Calendar } from '../src/services/calendar/Calendar';
+import type { FakeDevice } from './fakeDevice';
+import { createFakePermission } from './fakePermission';
 
 /** In Android's form: all-day entries start at midnight in UTC. */
 function listSampleEntries(nowMs: number): CalendarEntry[] {

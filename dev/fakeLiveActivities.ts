@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FakeDevice } from './fakeDevice';
 import type { LiveActivityContent } from '../src/domain/widgets/liveActivity';
 import type { LiveActivityService } from '../src/services/liveActivities/LiveActivityService';
+import type { FakeDevice } from './fakeDevice';
 
 interface FakeSystemState {
   contents: Record<string, LiveActivityContent>;

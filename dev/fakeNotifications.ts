@@ -1,11 +1,11 @@
-import type { FakeDevice } from './fakeDevice';
-import { createFakePermission } from './fakePermission';
 import { HOUR_MS } from '../src/domain/time/localTime';
 import type {
   NotificationRequest,
   Notifications,
   NotificationTarget,
 } from '../src/services/notifications/Notifications';
+import type { FakeDevice } from './fakeDevice';
+import { createFakePermission } from './fakePermission';
 
 const SYSTEM_PENDING_LIMIT = 64;
 

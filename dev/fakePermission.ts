@@ -1,5 +1,5 @@
-import type { FakeDevice, PermissionName } from './fakeDevice';
 import type { PermissionStatus } from '../src/services/PermissionStatus';
+import type { FakeDevice, PermissionName } from './fakeDevice';
 
 /** A system permission, kept in `device.overrides`. */
 export function createFakePermission(device: FakeDevice, name: PermissionName) {

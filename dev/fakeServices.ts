@@ -1,3 +1,4 @@
+import type { Services } from '../src/services/Services';
 import { createFakeAdSlot } from './fakeAdSlot';
 import { fakeAppInfo } from './fakeAppInfo';
 import { createFakeAppLock } from './fakeAppLock';
@@ -14,7 +15,6 @@ import { createFakePush } from './fakePush';
 import { createFakeResidualFiles } from './fakeResidualFiles';
 import { createFakeSoundPlayer } from './fakeSoundPlayer';
 import { createFakeWidgets } from './fakeWidgets';
-import type { Services } from '../src/services/Services';
 
 /** The fakes that the browser preview and the tests share. */
 export function createFakeServices(device: FakeDevice) {

@@ -1,6 +1,6 @@
-import type { FakeDevice } from './fakeDevice';
 import type { SoundId } from '../src/domain/reminders/sounds';
 import type { SoundPlayer } from '../src/services/soundPlayer/SoundPlayer';
+import type { FakeDevice } from './fakeDevice';
 
 export function createFakeSoundPlayer(
   _device: FakeDevice,

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FakeDevice } from './fakeDevice';
 import type { WidgetImage } from '../src/domain/widgets/snapshot';
 import type { WidgetService } from '../src/services/widgets/WidgetService';
+import type { FakeDevice } from './fakeDevice';
 
 interface FakeWidgetFiles {
   json: string | null;

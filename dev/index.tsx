@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { App } from '../src/App';
 import type { DevServices } from './DevServices';
 import { persistFakeBilling } from './fakeBilling';
-import { App } from '../src/App';
 import { DevMenu } from './menu/DevMenu';
 import { PreviewFrame } from './preview/PreviewFrame';
 import { TestBridge } from './preview/TestBridge';

@@ -1,11 +1,11 @@
 import { colord } from 'colord';
 import { PNG } from 'pngjs';
 
-import { loadSampleEvents, navigate } from './support/actions';
-import { launchPhoneBrowser } from './support/browser';
 import { getContrast } from '../src/theme/contrast';
 import { LANDSCAPE_IDS } from '../src/theme/landscapeThemes';
 import { PREMIUM_THEMES } from '../src/theme/premiumThemes';
+import { loadSampleEvents, navigate } from './support/actions';
+import { launchPhoneBrowser } from './support/browser';
 
 /** A star covers too few pixels to affect reading, so the worst 2% of the background is ignored. */
 const IGNORED_FRACTION = 0.02;

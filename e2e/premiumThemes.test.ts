@@ -1,10 +1,10 @@
 import { PNG } from 'pngjs';
 
-import { loadSampleEvents } from './support/actions';
-import { launchPhoneBrowser } from './support/browser';
 import { renderSvg } from '../src/theme/artwork';
 import { getContrast } from '../src/theme/contrast';
 import { PREMIUM_THEMES } from '../src/theme/premiumThemes';
+import { loadSampleEvents } from './support/actions';
+import { launchPhoneBrowser } from './support/browser';
 
 /** `margin` is the distance from each edge within which the layout has no text. */
 const FRAMES = [

@@ -3,11 +3,11 @@ import { parseArgs } from 'node:util';
 
 import type { Page } from 'playwright-core';
 
+import { startEmulators } from '../dev/scripts/emulators';
 import { launchPhoneBrowser } from './support/browser';
 import { buildPreview } from './support/preview';
 import { SCENES } from './support/Scene';
 import { withVariant } from './support/variants';
-import { startEmulators } from '../dev/scripts/emulators';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../screenshots');
 /** Lets layout, images and toasts settle. */

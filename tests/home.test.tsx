@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as AppTextModule from '../src/components/common/AppText';
+import * as EventCardModule from '../src/components/event/EventCard';
 import { advanceTime, applyChange, press, renderApp, typeText } from './support/renderApp';
 import { createTestServices } from './support/testServices';
 import { buildEvent } from './support/testStores';
-import * as AppTextModule from '../src/components/common/AppText';
-import * as EventCardModule from '../src/components/event/EventCard';
 
 const PAST = { title: 'Move', targetAt: '2026-12-01T09:00:00.000Z' };
 

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { ThemeArtwork } from '../src/components/event/ThemeArtwork';
+import { listAllRecords } from '../src/domain/records/recordTables';
 import { signInTestUser } from './support/fakeCloud';
 import { setPremium } from './support/premium';
 import { advanceTime, press, renderApp, typeText } from './support/renderApp';
 import { createTestServices } from './support/testServices';
-import { ThemeArtwork } from '../src/components/event/ThemeArtwork';
-import { listAllRecords } from '../src/domain/records/recordTables';
 
 const TRIP = { id: 'trip' };
 

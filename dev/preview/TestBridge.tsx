@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { useStores } from '../../src/hooks/useStores';
 import type { RootParams } from '../../src/navigation/routes';
 import type { Stores } from '../../src/stores/Stores';
+import type { createFakeServices } from '../fakeServices';
 import { loadSampleEvents } from '../sampleEvents';
 import type { createBrowserServices } from './browserServices';
-import type { createFakeServices } from '../fakeServices';
 
 export interface TestBridgeApi {
   stores: Stores;

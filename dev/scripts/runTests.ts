@@ -1,8 +1,8 @@
 import { availableParallelism } from 'node:os';
 
+import { buildPreview } from '../../e2e/support/preview';
 import { assertEmulatorPrerequisites, findChromium } from './prerequisites';
 import { runCommand, runScript } from './runScript';
-import { buildPreview } from '../../e2e/support/preview';
 
 const WORKER_OPTION = `--maxWorkers=${Math.min(4, availableParallelism())}`;
 

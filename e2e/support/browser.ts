@@ -1,8 +1,8 @@
 import { type BrowserContextOptions, chromium, type Page } from 'playwright-core';
 
-import { servePreview } from './preview';
 import { findChromium } from '../../dev/scripts/prerequisites';
 import type { Settings } from '../../src/domain/settings';
+import { servePreview } from './preview';
 
 /** 09:41 in Berlin, with the sample trip 12 days and 3 hours away. */
 export const PREVIEW_NOW = '2027-01-10T08:40:52.000Z';

@@ -1,5 +1,5 @@
-import { getChangedFields, getEventFormErrors, toEventContent, toEventForm } from './eventForm';
 import { buildEvent } from '../../tests/support/testStores';
+import { getChangedFields, getEventFormErrors, toEventContent, toEventForm } from './eventForm';
 
 const ZONE = 'Europe/Berlin';
 

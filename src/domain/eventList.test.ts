@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { buildEvent } from '../../tests/support/testStores';
 import { listEvents } from './eventList';
 import { planMove } from './manualOrder';
-import { buildEvent } from '../../tests/support/testStores';
 
 const NOW_MS = Date.parse('2027-01-10T14:00:00Z');
 

@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 
+import type { TranslationKey } from '../i18n/translate';
 import { useBaseStores } from './useStores';
 import { useToast } from './useToast';
-import type { TranslationKey } from '../i18n/translate';
 
 function isStorageFull(error: unknown): boolean {
   return /disk is full|SQLITE_FULL|ENOSPC|No space left|out of space/i.test(String(error));

@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
 
-import { useTick, useTimedValue } from './useTick';
 import { getTodayMarkEndMs } from '../domain/counter';
 import { getEndOfDayMs, getNextOccurrence, getOccurrenceEndMs } from '../domain/occurrences';
 import { getProgressInterval, getProgressPercent, type ProgressInterval } from '../domain/progress';
 import type { EventContent, EventSchedule } from '../domain/records/event';
 import type { UnitChoice } from '../domain/records/eventDisplay';
 import { getUnitSegment, type UnitSegment } from '../domain/units';
+import { useTick, useTimedValue } from './useTick';
 
 /** Infinity if no instant is later than `nowMs`. */
 function getFirstAfter(nowMs: number, instants: number[]): number {

@@ -2,7 +2,6 @@ import { deepEqual } from 'fast-equals';
 import { useMemo, useState } from 'react';
 import { type Resolver, useForm, useWatch } from 'react-hook-form';
 
-import { useStores } from './useStores';
 import {
   createNewEvent,
   type EventForm,
@@ -15,6 +14,7 @@ import type { EventTemplateId } from '../domain/eventTemplates';
 import { eventSchema } from '../domain/records/event';
 import { findRecord, getEventChildren } from '../domain/records/recordTables';
 import type { Stores } from '../stores/Stores';
+import { useStores } from './useStores';
 
 interface EditorParams {
   /** Absent for a new event. */

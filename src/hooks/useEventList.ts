@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
+import { type EventListQuery, listEvents } from '../domain/eventList';
 import { useRecords } from './useRecords';
 import { useTimedValue } from './useTick';
-import { type EventListQuery, listEvents } from '../domain/eventList';
 
 /** The ids of the matching events, in order. They are sorted again when an occurrence ends. */
 export function useEventList({ filter, searchText, sortOrder }: EventListQuery): string[] {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { useIsPremium } from './useStores';
 import type { EventAppearance } from '../domain/records/event';
 import { type EventLook, getEventLook } from '../theme/eventLook';
+import { useIsPremium } from './useStores';
 
 export function useEventLook({
   themeId,

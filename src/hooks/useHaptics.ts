@@ -1,8 +1,8 @@
 import { useCallback, useContext } from 'react';
 
-import { StoresContext, useBaseStores } from './useStores';
 import { getLimits } from '../domain/limits';
 import type { HapticKind } from '../services/haptics/Haptics';
+import { StoresContext, useBaseStores } from './useStores';
 
 /** Plays feedback according to the user's haptics setting and pattern. */
 export function useHaptics(): (kind: HapticKind) => void {

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { useAction } from './useAction';
-import { useStores } from './useStores';
 import { BACKUP_EXTENSION } from '../domain/backup/backupFormat';
 import {
   type DateOrder,
@@ -13,6 +11,8 @@ import {
 import { findAmbiguousRow } from '../domain/import/parseImportFile';
 import type { PickedFile } from '../services/filePicker/FilePicker';
 import { importDrafts, previewImport } from '../stores/transfer/importActions';
+import { useAction } from './useAction';
+import { useStores } from './useStores';
 
 export interface ImportPreviewState extends ImportResult {
   step: 'preview';

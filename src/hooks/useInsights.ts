@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { useEventDisplay } from './useRecords';
-import { useIsPremium, useLocale, useStores } from './useStores';
-import { useTimedValue } from './useTick';
 import { getEventInsights } from '../domain/insights/eventInsights';
 import { getOverview, type InsightTables } from '../domain/insights/overview';
 import { getLimits } from '../domain/limits';
 import type { EventRecord } from '../domain/records/recordTypes';
 import { MINUTE_MS } from '../domain/time/localTime';
+import { useEventDisplay } from './useRecords';
+import { useIsPremium, useLocale, useStores } from './useStores';
+import { useTimedValue } from './useTick';
 
 /** Nothing on these screens is finer than an hour. */
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;

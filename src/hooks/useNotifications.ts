@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { useAction } from './useAction';
-import { useLocale, useSettings, useStores } from './useStores';
-import { useTimedValue } from './useTick';
 import type { EventSchedule } from '../domain/records/event';
 import { getNextReminderTime } from '../domain/reminders/fireTimes';
 import { formatFireTime } from '../i18n/reminderText';
+import { useAction } from './useAction';
+import { useLocale, useSettings, useStores } from './useStores';
+import { useTimedValue } from './useTick';
 
 export function useNotificationPermission() {
   const { notifications, services } = useStores();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useStores } from './useStores';
 import type { PremiumFeature } from '../domain/limits';
+import { useStores } from './useStores';
 
 /**
  * Returns `requirePremium`. It runs `continueAction` at once for a subscriber. Otherwise it opens

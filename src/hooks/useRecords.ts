@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useStores } from './useStores';
 import type { EventSchedule } from '../domain/records/event';
 import { DEFAULT_EVENT_DISPLAY, type EventDisplay } from '../domain/records/eventDisplay';
 import { getEventChildren } from '../domain/records/recordTables';
 import type { EventChildType, EventRecord, StoredRecord } from '../domain/records/recordTypes';
 import { getCounterSchedule } from '../domain/resets';
 import type { RecordData } from '../stores/recordStore';
+import { useStores } from './useStores';
 
 /** `select` must return a stable value: a record, a table or a primitive. */
 export function useRecords<Value>(select: (data: RecordData) => Value): Value {

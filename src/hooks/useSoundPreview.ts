@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
+import type { SoundId } from '../domain/reminders/sounds';
 import { useReportError } from './useAction';
 import { useBaseStores } from './useStores';
-import type { SoundId } from '../domain/reminders/sounds';
 
 /** Returns a function that plays a sound. Null, the system's sound, only stops the preview. */
 export function useSoundPreview(): (soundId: SoundId | null) => void {

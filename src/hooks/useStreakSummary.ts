@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
-import { useEventChildren } from './useRecords';
-import { useTimedValue } from './useTick';
 import { getCounterSegment } from '../domain/counter';
 import type { EventRecord } from '../domain/records/recordTypes';
 import { getCounterSchedule, getStreakSummary } from '../domain/resets';
+import { useEventChildren } from './useRecords';
+import { useTimedValue } from './useTick';
 
 export function useStreakSummary(event: EventRecord) {
   const resets = useEventChildren('reset', event.id);

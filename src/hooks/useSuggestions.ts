@@ -1,14 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useRecords } from './useRecords';
-import { useDevice, useLocale, useSettings, useStores } from './useStores';
 import {
   type Suggestion,
   suggestEvents,
   suggestReminders,
 } from '../domain/suggestions/suggestions';
 import { createSuggestionStore, suggestionDecisions } from '../stores/suggestionStore';
+import { useRecords } from './useRecords';
+import { useDevice, useLocale, useSettings, useStores } from './useStores';
 
 /** Each decision reveals the next suggestion, so a full calendar is never a wall of cards. */
 const MAX_VISIBLE_COUNT = 12;

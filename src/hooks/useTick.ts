@@ -1,8 +1,8 @@
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 
-import { useBaseStores, useDevice } from './useStores';
 import { getEndOfDayMs } from '../domain/occurrences';
 import { getDateAt } from '../domain/time/calendar';
+import { useBaseStores, useDevice } from './useStores';
 
 /** False inside an unfocused screen or an off-screen card, where nothing needs to tick. */
 export const TickingContext = createContext(true);

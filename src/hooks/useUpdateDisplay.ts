@@ -1,6 +1,6 @@
+import type { EventDisplay } from '../domain/records/eventDisplay';
 import { useReportError } from './useAction';
 import { useStores } from './useStores';
-import type { EventDisplay } from '../domain/records/eventDisplay';
 
 export function useUpdateDisplay(eventId: string): (changes: Partial<EventDisplay>) => void {
   const { events } = useStores();

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
+import type { Settings } from '../domain/settings';
 import { useReportError } from './useAction';
 import { useBaseStores } from './useStores';
-import type { Settings } from '../domain/settings';
 
 /** A failed write shows a toast and leaves the settings as they were. */
 export function useUpdateSettings(): (changes: Partial<Settings>) => Promise<void> {

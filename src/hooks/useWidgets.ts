@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
-import { usePremiumGate } from './usePremiumGate';
-import { useRecords } from './useRecords';
-import { useDevice, useIsPremium, useLocale, useSettings, useStores } from './useStores';
-import { useTick, useTimedValue } from './useTick';
 import type { WidgetConfig } from '../domain/records/widgetConfig';
 import { floorToDay } from '../domain/time/localTime';
 import { type CounterReading, readCounter } from '../domain/widgets/readCounter';
@@ -12,6 +8,10 @@ import type { SnapshotWidget, WidgetSnapshot } from '../domain/widgets/snapshot'
 import { listWidgetConfigs } from '../domain/widgets/widgetConfigs';
 import { buildSnapshot, type SnapshotBuild } from '../stores/widgets/buildSnapshot';
 import type { DisplayContext } from '../stores/widgets/displayedEvent';
+import { usePremiumGate } from './usePremiumGate';
+import { useRecords } from './useRecords';
+import { useDevice, useIsPremium, useLocale, useSettings, useStores } from './useStores';
+import { useTick, useTimedValue } from './useTick';
 
 export function useDisplayContext(): DisplayContext {
   const tables = useRecords(({ active }) => active);

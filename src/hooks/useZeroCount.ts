@@ -1,10 +1,10 @@
 import { useContext, useEffect, useState } from 'react';
 
+import type { CounterSegment } from '../domain/counter';
+import { SECOND_MS } from '../domain/time/localTime';
 import { useHaptics } from './useHaptics';
 import { useBaseStores } from './useStores';
 import { TickingContext } from './useTick';
-import type { CounterSegment } from '../domain/counter';
-import { SECOND_MS } from '../domain/time/localTime';
 
 /** A zero that passed longer ago than this was not seen: the app was away, or the clock was set. */
 const MAX_DELAY_MS = 2 * SECOND_MS;

@@ -1,10 +1,10 @@
-import { formatAmounts } from './counterText';
-import { formatMilestone, formatOccurrence, formatYearNumber } from './eventText';
-import type { Locale } from './locale';
 import type { PlannedNotification } from '../domain/reminders/notificationPlan';
 import { DAY_MINUTES, splitOffset } from '../domain/reminders/offsets';
 import { getMinuteOfDay } from '../domain/time/calendar';
 import { DAY_MS, getLocalDayMs, MINUTE_MS, toLocalMs } from '../domain/time/localTime';
+import { formatAmounts } from './counterText';
+import { formatMilestone, formatOccurrence, formatYearNumber } from './eventText';
+import type { Locale } from './locale';
 
 type PlannedReminder = Extract<PlannedNotification, { kind: 'reminder' }>;
 

@@ -1,7 +1,7 @@
-import type { Locale } from './locale';
 import type { EventTheme } from '../theme/EventTheme';
 import type { LandscapeId } from '../theme/landscapeThemes';
 import type { PremiumThemeId } from '../theme/premiumThemes';
+import type { Locale } from './locale';
 
 export function getThemeName({ t }: Locale, { id, pack }: EventTheme): string {
   return pack === 'landscapes'

@@ -7,17 +7,17 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 
-import { linking } from './linking';
-import type { RootParams } from './routes';
-import { renderScreenLayout } from './screenLayout';
-import { SCREEN_LOADERS, SLIDE_UP_SCREENS } from './screens';
-import { TabNavigator } from './TabNavigator';
 import { AccountPrompts } from '../components/account/AccountPrompts';
 import { BadgeCelebration } from '../components/achievements/BadgeCelebration';
 import { NotificationRouter } from '../components/reminders/NotificationRouter';
 import { DirectionPrompt } from '../components/settings/DirectionPrompt';
 import { useBaseStores, useLocale, useSettings } from '../hooks/useStores';
 import { useIsDark, usePalette } from '../hooks/useTheme';
+import { linking } from './linking';
+import type { RootParams } from './routes';
+import { renderScreenLayout } from './screenLayout';
+import { SCREEN_LOADERS, SLIDE_UP_SCREENS } from './screens';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParams>();
 

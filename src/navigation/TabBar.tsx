@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
-import type { TabParams } from './routes';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { useLocale } from '../hooks/useStores';
 import { createStylesHook } from '../hooks/useTheme';
 import { sizes } from '../theme/tokens';
+import type { TabParams } from './routes';
 
 const TAB_ICONS = {
   Home: 'hourglass',

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { HomeScreen } from '../screens/HomeScreen';
 import type { TabParams } from './routes';
 import { renderScreenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
-import { HomeScreen } from '../screens/HomeScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

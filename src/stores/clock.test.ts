@@ -1,5 +1,5 @@
-import { createClock } from './clock';
 import { createTestServices } from '../../tests/support/testServices';
+import { createClock } from './clock';
 
 function startClock() {
   jest.useFakeTimers();

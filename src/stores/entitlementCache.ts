@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { defineDeviceValue } from './deviceValue';
 import { cachedSubscriptionSchema, purchaseProofSchema } from '../domain/entitlement';
+import { defineDeviceValue } from './deviceValue';
 
 /** The last answer of the App Store or Google Play. */
 export const storeEntitlementCache = defineDeviceValue(

@@ -1,7 +1,7 @@
-import { accountEntitlementCache, storeEntitlementCache } from './entitlementCache';
-import type { CoreStores, Stores } from './Stores';
 import { subscriptionSchema, type VerifyPurchaseRequest } from '../domain/entitlement';
 import { BackendError } from '../services/backend/Backend';
+import { accountEntitlementCache, storeEntitlementCache } from './entitlementCache';
+import type { CoreStores, Stores } from './Stores';
 
 /** Caches the store's answer. Rejects, and leaves the cache, if the store is unreachable. */
 export async function checkStoreEntitlement({ services, records, device, clock }: CoreStores) {

@@ -1,9 +1,6 @@
 import { deepEqual } from 'fast-equals';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { accountEntitlementCache, storeEntitlementCache } from './entitlementCache';
-import { checkAccountEntitlement, checkStoreEntitlement } from './entitlementChecks';
-import type { CoreStores, Stores } from './Stores';
 import {
   type Entitlement,
   NO_SUBSCRIPTION,
@@ -12,6 +9,9 @@ import {
 } from '../domain/entitlement';
 import { createTaskQueue } from '../domain/taskQueue';
 import type { PurchaseResult } from '../services/billing/BillingService';
+import { accountEntitlementCache, storeEntitlementCache } from './entitlementCache';
+import { checkAccountEntitlement, checkStoreEntitlement } from './entitlementChecks';
+import type { CoreStores, Stores } from './Stores';
 
 type RestoreResult = 'restored' | 'notFound' | 'cancelled';
 

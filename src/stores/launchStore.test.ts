@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
-import { createLaunchStore } from './launchStore';
 import { createTestServices } from '../../tests/support/testServices';
 import { addEvent, buildEvent, openStores } from '../../tests/support/testStores';
 import { MIGRATIONS } from '../services/database/migrations';
+import { createLaunchStore } from './launchStore';
 
 const TITLE = 'Surprise party';
 

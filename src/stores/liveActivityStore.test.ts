@@ -1,6 +1,6 @@
-import { liveActivitiesValue } from './liveActivityStore';
 import { setPremium } from '../../tests/support/premium';
 import { addEvent, launchStores, openStores } from '../../tests/support/testStores';
+import { liveActivitiesValue } from './liveActivityStore';
 
 const getSystem = (stores) => stores.services.liveActivities.system;
 const listContents = (stores) => Object.values(getSystem(stores).getState().contents);

@@ -2,18 +2,18 @@ import { deepEqual } from 'fast-equals';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { defineDeviceValue } from './deviceValue';
-import type { CoreStores, Stores } from './Stores';
 import { getLimits } from '../domain/limits';
 import { createTaskQueue } from '../domain/taskQueue';
-import { buildLiveActivity } from './widgets/buildLiveActivity';
-import { listDisplaySources, readDisplayContext } from './widgets/displayedEvent';
-import { startAutoRefresh } from './widgets/startAutoRefresh';
 import {
   type LiveActivity,
   type LiveActivityContent,
   liveActivitySchema,
 } from '../domain/widgets/liveActivity';
+import { defineDeviceValue } from './deviceValue';
+import type { CoreStores, Stores } from './Stores';
+import { buildLiveActivity } from './widgets/buildLiveActivity';
+import { listDisplaySources, readDisplayContext } from './widgets/displayedEvent';
+import { startAutoRefresh } from './widgets/startAutoRefresh';
 
 /** The running activities, oldest first. */
 export const liveActivitiesValue = defineDeviceValue<LiveActivity[]>(

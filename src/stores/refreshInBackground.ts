@@ -1,5 +1,5 @@
-import { getLaunchStore } from './launchStore';
 import type { Services } from '../services/Services';
+import { getLaunchStore } from './launchStore';
 
 /** The background task. It syncs first, so that notifications and widgets use the latest events. */
 export async function refreshInBackground(services: Services): Promise<void> {

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { subscribeToResume } from './deviceStore';
-import { defineDeviceValue } from './deviceValue';
-import type { CoreStores } from './Stores';
 import { completeEventDraft } from '../domain/records/event';
 import type { CalendarEntry } from '../domain/suggestions/calendarEntry';
 import type { Suggestion } from '../domain/suggestions/suggestions';
 import { addLocalMonths } from '../domain/time/calendar';
+import { subscribeToResume } from './deviceStore';
+import { defineDeviceValue } from './deviceValue';
+import type { CoreStores } from './Stores';
 
 const SEARCH_MONTH_COUNT = 12;
 

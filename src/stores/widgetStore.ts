@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CoreStores, Stores } from './Stores';
 import type { WidgetConfig } from '../domain/records/widgetConfig';
 import { createTaskQueue } from '../domain/taskQueue';
+import type { WidgetImage } from '../domain/widgets/snapshot';
+import { canAddWidgetConfig, listWidgetConfigs } from '../domain/widgets/widgetConfigs';
+import type { CoreStores, Stores } from './Stores';
 import { buildSnapshot, cacheTimelines } from './widgets/buildSnapshot';
 import { listDisplaySources, readDisplayContext } from './widgets/displayedEvent';
 import { startAutoRefresh } from './widgets/startAutoRefresh';
-import type { WidgetImage } from '../domain/widgets/snapshot';
-import { canAddWidgetConfig, listWidgetConfigs } from '../domain/widgets/widgetConfigs';
 
 interface WidgetState {
   /** Whether the latest refresh failed, so that placed widgets may be out of date. */

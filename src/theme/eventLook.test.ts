@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { EVENT_DEFAULTS } from '../domain/records/event';
 import { getContrast } from './contrast';
 import { getEventLook } from './eventLook';
 import { PALETTES } from './tokens';
-import { EVENT_DEFAULTS } from '../domain/records/event';
 
 const color = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
 

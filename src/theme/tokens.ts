@@ -80,6 +80,9 @@ export const sizes = {
   contentWidth: 640,
 };
 
+/** Clock digits keep their order in right-to-left languages. Use it as an inline style. */
+export const CLOCK_DIRECTION = { direction: 'ltr' } as const;
+
 export const durations = { fast: 150, normal: 250, fill: 700 };
 
 export const shadows = {

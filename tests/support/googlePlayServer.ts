@@ -4,8 +4,8 @@ import { createServer } from 'node:http';
 
 import { SignJWT } from 'jose';
 
-import { registerCleanup } from './cleanup';
 import { DAY_MS } from '../../src/domain/time/localTime';
+import { registerCleanup } from './cleanup';
 
 const TOKENS_PATH =
   '/androidpublisher/v3/applications/com.yonday.app/purchases/subscriptionsv2/tokens/';

@@ -1,6 +1,6 @@
-import { TEST_NOW } from './testServices';
 import { parseImportFile } from '../../src/domain/import/parseImportFile';
 import { getDateAt, getTimeAt } from '../../src/domain/time/calendar';
+import { TEST_NOW } from './testServices';
 
 /** Parses on a device in Berlin at TEST_NOW. */
 export function parseFile(text, dateOrder) {

@@ -1,6 +1,6 @@
+import { EMPTY_COLLECTION, updateCollection } from '../../src/domain/records/recordTables';
 import { createTestServices } from './testServices';
 import { buildEvent } from './testStores';
-import { EMPTY_COLLECTION, updateCollection } from '../../src/domain/records/recordTables';
 
 export const BERLIN_SETTINGS = { deviceTimeZone: 'Europe/Berlin', allDayReminderTime: '09:00' };
 

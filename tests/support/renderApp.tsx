@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
-import { createTestServices } from './testServices';
-import { addEvent } from './testStores';
 import { App } from '../../src/App';
 import { getLaunchStore } from '../../src/stores/launchStore';
+import { createTestServices } from './testServices';
+import { addEvent } from './testStores';
 
 function NavigationProbe({ onReady }) {
   const navigation = useNavigation();

@@ -1,11 +1,11 @@
-import { readAppStoreNotification, verifyAppStoreTransaction } from './appStore';
-import { toSubscription, VerificationError } from './purchaseState';
 import { DAY_MS } from '../../../src/domain/time/localTime';
 import {
   buildTransaction,
   CHAIN_EXTENSIONS,
   createAppStoreSigner,
 } from '../../../tests/support/appStoreSigner';
+import { readAppStoreNotification, verifyAppStoreTransaction } from './appStore';
+import { toSubscription, VerificationError } from './purchaseState';
 
 const apple = createAppStoreSigner();
 const untrusted = createAppStoreSigner();

@@ -2,9 +2,9 @@ import type { X509Certificate } from 'node:crypto';
 
 import { z } from 'zod';
 
+import { PRODUCT_IDS } from '../../../src/domain/entitlement';
 import { verifyAppleSignature } from './appleSignature';
 import { getPurchaseId, VerificationError, type VerifiedPurchase } from './purchaseState';
-import { PRODUCT_IDS } from '../../../src/domain/entitlement';
 
 export interface AppStoreConfig {
   rootCertificate: X509Certificate;

@@ -1,13 +1,13 @@
 import { generateKeyPairSync } from 'node:crypto';
 
-import { readGooglePlayNotification, verifyGooglePlayToken } from './googlePlay';
-import { toSubscription, VerificationError } from './purchaseState';
 import {
   buildPlaySubscription,
   buildPushBody,
   createPushAuthorization,
   startGooglePlayServer,
 } from '../../../tests/support/googlePlayServer';
+import { readGooglePlayNotification, verifyGooglePlayToken } from './googlePlay';
+import { toSubscription, VerificationError } from './purchaseState';
 
 let play;
 

@@ -1,8 +1,8 @@
 import { errors as joseErrors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 
-import { getPurchaseId, VerificationError, type VerifiedPurchase } from './purchaseState';
 import { PRODUCT_IDS } from '../../../src/domain/entitlement';
+import { getPurchaseId, VerificationError, type VerifiedPurchase } from './purchaseState';
 
 export interface GooglePlayConfig {
   /** The origin of the Google Play Developer API. */

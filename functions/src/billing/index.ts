@@ -4,6 +4,7 @@ import { defineBoolean, defineString } from 'firebase-functions/params';
 import { GoogleAuth } from 'google-auth-library';
 import { createRemoteJWKSet } from 'jose';
 
+import type { FunctionDependencies } from '../common/dependencies';
 import {
   type AppStoreConfig,
   readAppStoreNotification,
@@ -16,7 +17,6 @@ import {
 } from './googlePlay';
 import { createNotificationFunction } from './notificationFunction';
 import { createPurchaseFunctions } from './purchaseFunctions';
-import type { FunctionDependencies } from '../common/dependencies';
 
 const APPLICATION_ID = 'com.yonday.app';
 

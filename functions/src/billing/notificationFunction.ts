@@ -1,9 +1,9 @@
 import { onRequest, type Request } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
 
+import type { FunctionDependencies } from '../common/dependencies';
 import { recordPurchase } from './purchases';
 import { VerificationError, type VerifiedPurchase } from './purchaseState';
-import type { FunctionDependencies } from '../common/dependencies';
 
 /** An endpoint for a store's notifications. Any other error gives a 500, and the store retries. */
 export function createNotificationFunction(

@@ -1,14 +1,14 @@
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { readEntitlement } from './entitlements';
-import { linkPurchase } from './purchases';
-import { type PurchaseVerifier, VerificationError } from './purchaseState';
 import { type PurchaseProof, verifyPurchaseRequestSchema } from '../../../src/domain/entitlement';
 import { HOUR_MS } from '../../../src/domain/time/localTime';
 import { createSignedInCallable } from '../common/callable';
 import type { FunctionDependencies } from '../common/dependencies';
 import { enforceRateLimit } from '../common/rateLimit';
+import { readEntitlement } from './entitlements';
+import { linkPurchase } from './purchases';
+import { type PurchaseVerifier, VerificationError } from './purchaseState';
 
 const VERIFICATION_LIMIT = { name: 'verifyPurchase', maxCount: 60, windowMs: HOUR_MS };
 

@@ -1,11 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { readAppStoreNotification, verifyAppStoreTransaction } from './appStore';
-import { getEntitlementReference, hasPremium, readEntitlement } from './entitlements';
-import { verifyGooglePlayToken } from './googlePlay';
-import { createNotificationFunction } from './notificationFunction';
-import { createPurchaseFunctions } from './purchaseFunctions';
-import { recordPurchase } from './purchases';
 import { DAY_MS } from '../../../src/domain/time/localTime';
 import { buildTransaction, createAppStoreSigner } from '../../../tests/support/appStoreSigner';
 import { createAdminDependencies } from '../../../tests/support/emulatorAdmin';
@@ -14,6 +8,12 @@ import {
   startGooglePlayServer,
 } from '../../../tests/support/googlePlayServer';
 import { getDeletionMarker } from '../common/deletedAccounts';
+import { readAppStoreNotification, verifyAppStoreTransaction } from './appStore';
+import { getEntitlementReference, hasPremium, readEntitlement } from './entitlements';
+import { verifyGooglePlayToken } from './googlePlay';
+import { createNotificationFunction } from './notificationFunction';
+import { createPurchaseFunctions } from './purchaseFunctions';
+import { recordPurchase } from './purchases';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,6 +1,9 @@
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
+import { NO_SUBSCRIPTION, pickBestSubscription } from '../../../src/domain/entitlement';
+import { assertAccountActive, getDeletionMarker } from '../common/deletedAccounts';
+import type { FunctionDependencies } from '../common/dependencies';
 import { getEntitlementReference } from './entitlements';
 import {
   mergePurchaseStates,
@@ -8,9 +11,6 @@ import {
   toSubscription,
   type VerifiedPurchase,
 } from './purchaseState';
-import { NO_SUBSCRIPTION, pickBestSubscription } from '../../../src/domain/entitlement';
-import { assertAccountActive, getDeletionMarker } from '../common/deletedAccounts';
-import type { FunctionDependencies } from '../common/dependencies';
 
 interface PurchaseDocument {
   /** The one account that the purchase backs; null until a signed-in device presents it. */

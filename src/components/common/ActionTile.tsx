@@ -1,8 +1,8 @@
+import { createStylesHook } from '../../hooks/useTheme';
+import { radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { createStylesHook } from '../../hooks/useTheme';
-import { radii, shadows, spacing } from '../../theme/tokens';
 
 interface ActionTileProps {
   icon: IconName;

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { createStylesHook } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { createStylesHook } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme/tokens';
 
 interface BannerProps {
   icon: IconName;

@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { usePalette } from '../../hooks/useTheme';
+import { type Palette, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { usePalette } from '../../hooks/useTheme';
-import { type Palette, radii, sizes, spacing } from '../../theme/tokens';
 
 const VARIANTS = {
   primary: { fill: 'accent', tone: 'onAccent' },

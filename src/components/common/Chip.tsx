@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;

@@ -1,8 +1,8 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Dialog } from './Dialog';
 import { useLocale } from '../../hooks/useStores';
+import { Dialog } from './Dialog';
 
 /** Asks before a screen with changes is left by a button, a gesture or Android's back button. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {

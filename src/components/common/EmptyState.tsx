@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { LandscapeId } from '../../theme/landscapeThemes';
+import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
-import type { LandscapeId } from '../../theme/landscapeThemes';
-import { spacing } from '../../theme/tokens';
 
 interface EmptyStateProps {
   landscapeId?: LandscapeId;

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { spacing } from '../../theme/tokens';
 
 export function FieldError({ message }: { message: string | undefined }) {
   useEffect(() => {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useLocale } from '../../hooks/useStores';
+import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
-import { useLocale } from '../../hooks/useStores';
-import { spacing } from '../../theme/tokens';
 
 interface BackButtonProps {
   /** A cross, for a screen that slides up. */

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import type { Palette } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import type { Palette } from '../../theme/tokens';
 
 interface IconButtonProps {
   icon: IconName;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { LANDSCAPE_THEMES, type LandscapeId } from '../../theme/landscapeThemes';
 import { WHITE } from '../../theme/tokens';
 import { ThemeArtwork } from '../event/ThemeArtwork';
+import { Icon, type IconName } from './Icon';
 
 interface IllustrationProps {
   landscapeId: LandscapeId;

@@ -2,9 +2,9 @@ import { createContext, type ReactNode, useContext } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { ToastHost } from './ToastHost';
 import { useLocale } from '../../hooks/useStores';
 import { usePalette } from '../../hooks/useTheme';
+import { ToastHost } from './ToastHost';
 
 /** A modal is drawn above every view, so the app lock hides modals through this context. */
 export const OverlaysHiddenContext = createContext(false);

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable, type TouchableProps } from './Touchable';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   icon?: IconName;

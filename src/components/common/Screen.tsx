@@ -7,10 +7,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from './HeaderButtons';
-import { ScreenHeader } from './ScreenHeader';
 import { usePalette } from '../../hooks/useTheme';
 import { sizes, spacing } from '../../theme/tokens';
+import { BackButton } from './HeaderButtons';
+import { ScreenHeader } from './ScreenHeader';
 
 interface ScreenProps {
   title?: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
 
 interface ScreenHeaderProps {
   title?: string;

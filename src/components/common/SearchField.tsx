@@ -1,7 +1,7 @@
+import { useLocale } from '../../hooks/useStores';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
-import { useLocale } from '../../hooks/useStores';
 
 interface SearchFieldProps {
   label: string;

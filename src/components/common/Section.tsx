@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, shadows, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
 
 interface SectionProps {
   title?: string;

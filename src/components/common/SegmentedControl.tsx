@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, shadows, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;

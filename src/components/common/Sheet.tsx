@@ -3,13 +3,13 @@ import { ScrollView, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLocale } from '../../hooks/useStores';
+import { createStylesHook } from '../../hooks/useTheme';
+import { durations, radii, sizes, spacing } from '../../theme/tokens';
 import { HeaderTextButton } from './HeaderButtons';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ScreenHeader } from './ScreenHeader';
-import { useLocale } from '../../hooks/useStores';
-import { createStylesHook } from '../../hooks/useTheme';
-import { durations, radii, sizes, spacing } from '../../theme/tokens';
 
 interface SheetProps {
   title: string;

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { Row, type RowProps } from './Row';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
 import { durations, radii, shadows, WHITE } from '../../theme/tokens';
+import { Row, type RowProps } from './Row';
 
 interface SwitchRowProps extends Pick<
   RowProps,

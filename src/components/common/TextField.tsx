@@ -1,14 +1,14 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { FieldError } from './FieldError';
-import { SectionTitle } from './Section';
 import { countCharacters } from '../../domain/records/fields';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook, usePalette } from '../../hooks/useTheme';
 import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import { TEXT_VARIANTS } from '../../theme/typography';
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { SectionTitle } from './Section';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   ref?: Ref<TextInput>;

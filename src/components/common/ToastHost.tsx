@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { ToastProps } from '../../hooks/useToast';
 import { radii, shadows, sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 function ToastCard({ type, text1, isVisible, hide, props }: ToastConfigParams<ToastProps>) {
   const styles = useStyles();

@@ -1,11 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { ManageSection } from './ManageSection';
-import { MilestoneCard } from './MilestoneCard';
-import { ProgressCard } from './ProgressCard';
-import { RepeatRow } from './RepeatRow';
-import { UnitRow } from './UnitRow';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { findSupportedTimeZone } from '../../domain/time/timeZones';
 import { useLocale } from '../../hooks/useStores';
@@ -18,6 +13,11 @@ import { LiveActivityTile } from '../liveActivities/LiveActivityTile';
 import { RemindersRow } from '../reminders/RemindersRow';
 import { ResetRows } from '../resets/ResetRows';
 import { EventSyncBanner } from '../sync/EventSyncBanner';
+import { ManageSection } from './ManageSection';
+import { MilestoneCard } from './MilestoneCard';
+import { ProgressCard } from './ProgressCard';
+import { RepeatRow } from './RepeatRow';
+import { UnitRow } from './UnitRow';
 
 interface DetailBodyProps {
   event: EventRecord;

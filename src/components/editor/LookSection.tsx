@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { ColorSheet } from './ColorSheet';
 import type { EventContent } from '../../domain/records/event';
 import { useAction } from '../../hooks/useAction';
 import type { UpdateEventForm } from '../../hooks/useEventEditor';
@@ -14,6 +13,7 @@ import { Row } from '../common/Row';
 import { Section, SectionBlock } from '../common/Section';
 import { ThemeSwatches } from '../event/ThemeSwatches';
 import { MoreThemesRow } from '../themes/MoreThemesRow';
+import { ColorSheet } from './ColorSheet';
 
 interface LookSectionProps {
   previewEvent: EventContent;

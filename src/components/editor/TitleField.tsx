@@ -1,7 +1,6 @@
 import { type Ref, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
-import { EmojiSheet } from './EmojiSheet';
 import type { EventForm } from '../../domain/eventForm';
 import { MAX_TITLE_LENGTH } from '../../domain/records/event';
 import type { UpdateEventForm } from '../../hooks/useEventEditor';
@@ -12,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
+import { EmojiSheet } from './EmojiSheet';
 
 interface TitleFieldProps {
   ref: Ref<TextInput>;

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { listTimeParts, TimeDigits } from './TimeDigits';
 import type { UnitSegment } from '../../domain/units';
 import { useLocale } from '../../hooks/useStores';
 import { getAmountTexts, getPhaseText } from '../../i18n/counterText';
 import type { EventLook } from '../../theme/eventLook';
-import { spacing } from '../../theme/tokens';
+import { CLOCK_DIRECTION, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { listTimeParts, TimeDigits } from './TimeDigits';
 
 interface CardCounterProps {
   segment: UnitSegment;
@@ -38,7 +38,7 @@ export function CardCounter({ segment, look }: CardCounterProps) {
             </AppText>
           ))}
       </AppText>
-      <View testID="counter-time" style={styles.time}>
+      <View testID="counter-time" style={[styles.time, CLOCK_DIRECTION]}>
         {listTimeParts(segment).map((part) => (
           <View key={part} style={styles.timePart}>
             <TimeDigits {...textProps} segment={segment} part={part} style={styles.digits} />
@@ -65,8 +65,7 @@ const styles = StyleSheet.create({
   compactNumerals: { fontSize: 26, lineHeight: 38 },
   // A nested text's line height would otherwise replace that of the numerals.
   inlineLabel: { lineHeight: undefined },
-  // Clock digits keep their order in right-to-left languages.
-  time: { flexDirection: 'row', alignItems: 'baseline', gap: 6, direction: 'ltr' },
+  time: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   timePart: { flexDirection: 'row', alignItems: 'baseline', gap: 1 },
   digits: { fontSize: 17 },
 });

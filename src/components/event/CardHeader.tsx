@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CATEGORY_ICONS } from './categoryIcons';
 import type { Occurrence } from '../../domain/occurrences';
 import { type EventContent, toKnownCategory } from '../../domain/records/event';
 import { toDate } from '../../domain/time/calendar';
@@ -14,6 +13,7 @@ import type { EventLook } from '../../theme/eventLook';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { CATEGORY_ICONS } from './categoryIcons';
 
 interface CardHeaderProps {
   event: EventContent;

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemeArtwork, type ThemeArtworkProps } from './ThemeArtwork';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import type { EventLook } from '../../theme/eventLook';
 import { durations } from '../../theme/tokens';
+import { ThemeArtwork, type ThemeArtworkProps } from './ThemeArtwork';
 
 interface EventBackgroundProps extends Omit<ThemeArtworkProps, 'theme'> {
   look: EventLook;

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardCounter } from './CardCounter';
-import { CardHeader } from './CardHeader';
-import { EventBackground } from './EventBackground';
-import { type CounterInteraction, SpokenCounter } from './SpokenCounter';
 import type { EventContent, EventSchedule } from '../../domain/records/event';
 import { DEFAULT_EVENT_DISPLAY, type UnitChoice } from '../../domain/records/eventDisplay';
 import { useProgress, useUnitSegment } from '../../hooks/useCounter';
@@ -15,6 +11,10 @@ import type { EventLook } from '../../theme/eventLook';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { Celebration } from '../common/Celebration';
 import { ProgressBar } from '../progress/ProgressBar';
+import { CardCounter } from './CardCounter';
+import { CardHeader } from './CardHeader';
+import { EventBackground } from './EventBackground';
+import { type CounterInteraction, SpokenCounter } from './SpokenCounter';
 
 interface EventCardProps {
   /** Must keep its identity between renders, or the counter is recomputed. */

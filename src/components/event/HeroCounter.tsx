@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type CounterInteraction, SpokenCounter } from './SpokenCounter';
-import { listTimeParts, TimeDigits } from './TimeDigits';
 import type { UnitSegment } from '../../domain/units';
 import { useLocale } from '../../hooks/useStores';
 import { getAmountTexts, getPhaseText } from '../../i18n/counterText';
 import type { EventLook } from '../../theme/eventLook';
-import { spacing } from '../../theme/tokens';
+import { CLOCK_DIRECTION, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { type CounterInteraction, SpokenCounter } from './SpokenCounter';
+import { listTimeParts, TimeDigits } from './TimeDigits';
 
 interface HeroCounterProps {
   title: string;
@@ -60,7 +60,7 @@ export function HeroCounter({ title, segment, look, interaction }: HeroCounterPr
           ))
         )}
       </View>
-      <View style={styles.time}>
+      <View style={[styles.time, CLOCK_DIRECTION]}>
         {listTimeParts(segment).map((part) => (
           <View key={part} style={[styles.column, styles.timeColumn]}>
             <TimeDigits
@@ -94,8 +94,7 @@ const styles = StyleSheet.create({
   column: { alignItems: 'center', flexShrink: 1 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: -spacing.xs },
   shrinkable: { flexShrink: 1 },
-  // Clock digits keep their order in right-to-left languages.
-  time: { flexDirection: 'row', gap: spacing.md, minHeight: 53, direction: 'ltr' },
+  time: { flexDirection: 'row', gap: spacing.md, minHeight: 53 },
   timeColumn: { minWidth: 60 },
   digits: { fontSize: 28, lineHeight: 36 },
 });

@@ -3,11 +3,11 @@ import { AccessibilityInfo, StyleSheet, type ViewToken } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { createStore } from 'zustand';
 
-import { EventListItem, type VisibleIdsStore } from './EventListItem';
 import { useReportError } from '../../hooks/useAction';
 import { useLocale, useStores } from '../../hooks/useStores';
 import { sizes, spacing } from '../../theme/tokens';
 import { columnStyles } from '../common/Screen';
+import { EventListItem, type VisibleIdsStore } from './EventListItem';
 
 interface EventListProps {
   eventIds: string[];

@@ -1,9 +1,6 @@
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { DateOrderQuestion } from './DateOrderQuestion';
-import { DraftRow, SkippedRowItem } from './PreviewRows';
-import { TaskProgress } from './TaskProgress';
 import type { DateOrder, ImportDraft, ImportRow } from '../../domain/import/importTypes';
 import type { ImportPreviewState } from '../../hooks/useImport';
 import { useLocale } from '../../hooks/useStores';
@@ -14,6 +11,9 @@ import { Button } from '../common/Button';
 import { columnStyles, Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Touchable } from '../common/Touchable';
+import { DateOrderQuestion } from './DateOrderQuestion';
+import { DraftRow, SkippedRowItem } from './PreviewRows';
+import { TaskProgress } from './TaskProgress';
 
 const TABS = ['drafts', 'skipped'] as const;
 

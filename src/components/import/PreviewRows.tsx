@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Checkmark } from './Checkmark';
 import type { ImportDraft, SkippedRow } from '../../domain/import/importTypes';
 import { getDraftEmoji } from '../../domain/import/planImport';
 import { getOccurrence } from '../../domain/occurrences';
@@ -12,6 +11,7 @@ import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { Checkmark } from './Checkmark';
 
 interface DraftRowProps {
   draft: ImportDraft;

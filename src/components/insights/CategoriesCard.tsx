@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyChart } from './ChartPlaceholder';
-import { DonutChart } from './DonutChart';
-import { InsightCard } from './InsightCard';
 import type { Overview } from '../../domain/insights/overview';
 import { useLocale } from '../../hooks/useStores';
 import { CATEGORY_COLORS } from '../../theme/chartColors';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { EmptyChart } from './ChartPlaceholder';
+import { DonutChart } from './DonutChart';
+import { InsightCard } from './InsightCard';
 
 export function CategoriesCard({ categories }: Pick<Overview, 'categories'>) {
   const { t, formatNumber } = useLocale();

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ColumnChart } from './ColumnChart';
-import { DensityGrid } from './DensityGrid';
-import { DonutChart } from './DonutChart';
-import { InsightCard } from './InsightCard';
 import { DENSITY_WEEK_COUNT } from '../../domain/insights/overview';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook, usePalette } from '../../hooks/useTheme';
@@ -14,6 +10,10 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { ProgressBar } from '../progress/ProgressBar';
+import { ColumnChart } from './ColumnChart';
+import { DensityGrid } from './DensityGrid';
+import { DonutChart } from './DonutChart';
+import { InsightCard } from './InsightCard';
 
 // These values only give each kind of chart a recognisable outline. No number is ever shown.
 const OUTLINE_COLUMNS = [3, 5, 2, 4, 7, 9, 6, 3, 4, 2, 3, 8];

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyChart } from './ChartPlaceholder';
-import { InsightCard } from './InsightCard';
 import type { Overview } from '../../domain/insights/overview';
 import { useLocale } from '../../hooks/useStores';
 import { usePalette } from '../../hooks/useTheme';
@@ -10,6 +8,8 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { ProgressBar } from '../progress/ProgressBar';
+import { EmptyChart } from './ChartPlaceholder';
+import { InsightCard } from './InsightCard';
 
 export function CountUpsCard({ countUps }: Pick<Overview, 'countUps'>) {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
-import { EmptyChart } from './ChartPlaceholder';
-import { DensityGrid } from './DensityGrid';
-import { InsightCard } from './InsightCard';
 import { findPeak, type Overview } from '../../domain/insights/overview';
 import { addLocalDays } from '../../domain/time/calendar';
 import { useLocale } from '../../hooks/useStores';
+import { EmptyChart } from './ChartPlaceholder';
+import { DensityGrid } from './DensityGrid';
+import { InsightCard } from './InsightCard';
 
 /** A month's name needs this many columns. */
 const LABEL_WEEK_COUNT = 2;

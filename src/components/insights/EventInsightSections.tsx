@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EventTotals } from './EventTotals';
-import { StreaksCard } from './StreaksCard';
 import { toKnownCategory } from '../../domain/records/event';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { useEventInsights } from '../../hooks/useInsights';
@@ -11,6 +9,8 @@ import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { Section, SectionBlock } from '../common/Section';
 import { CATEGORY_ICONS } from '../event/categoryIcons';
+import { EventTotals } from './EventTotals';
+import { StreaksCard } from './StreaksCard';
 
 export function EventInsightSections({ event }: { event: EventRecord }) {
   const navigation = useNavigation();

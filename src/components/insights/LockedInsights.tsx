@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 
-import { LockedChart } from './ChartPlaceholder';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useLocale } from '../../hooks/useStores';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { LockedChart } from './ChartPlaceholder';
 
 interface LockedInsightsProps {
   message: string;

@@ -1,8 +1,8 @@
+import { findPeak, type Overview } from '../../domain/insights/overview';
+import { useLocale } from '../../hooks/useStores';
 import { EmptyChart } from './ChartPlaceholder';
 import { ColumnChart } from './ColumnChart';
 import { InsightCard } from './InsightCard';
-import { findPeak, type Overview } from '../../domain/insights/overview';
-import { useLocale } from '../../hooks/useStores';
 
 export function MonthsCard({ months }: Pick<Overview, 'months'>) {
   const { t, formatDate } = useLocale();

@@ -1,7 +1,7 @@
-import { ColumnChart } from './ColumnChart';
-import { InsightCard } from './InsightCard';
 import type { EventInsights } from '../../domain/insights/eventInsights';
 import { useLocale } from '../../hooks/useStores';
+import { ColumnChart } from './ColumnChart';
+import { InsightCard } from './InsightCard';
 
 export function StreaksCard({
   streakDays,

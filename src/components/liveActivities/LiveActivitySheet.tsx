@@ -1,6 +1,5 @@
 import { Linking, Platform } from 'react-native';
 
-import { LiveActivityPreview, useLiveActivityContent } from './LiveActivityPreview';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { toLocalMs } from '../../domain/time/localTime';
 import type { LiveActivity } from '../../domain/widgets/liveActivity';
@@ -11,6 +10,7 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { LockScreenPreview } from '../widgets/LockScreenPreview';
+import { LiveActivityPreview, useLiveActivityContent } from './LiveActivityPreview';
 
 interface LiveActivitySheetProps {
   event: EventRecord;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { LiveActivitySheet } from './LiveActivitySheet';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { useAction } from '../../hooks/useAction';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
@@ -9,6 +8,7 @@ import { useLocale, useStores } from '../../hooks/useStores';
 import { useToast } from '../../hooks/useToast';
 import { liveActivitiesValue, type StartResult } from '../../stores/liveActivityStore';
 import { ActionTile } from '../common/ActionTile';
+import { LiveActivitySheet } from './LiveActivitySheet';
 
 export function LiveActivityTile({ event }: { event: EventRecord }) {
   const { liveActivities, entitlement } = useStores();

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { LiveActivityPreview, useLiveActivityContent } from './LiveActivityPreview';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import type { LiveActivity } from '../../domain/widgets/liveActivity';
 import { useEvent } from '../../hooks/useRecords';
 import { useLocale } from '../../hooks/useStores';
 import { Touchable } from '../common/Touchable';
+import { LiveActivityPreview, useLiveActivityContent } from './LiveActivityPreview';
 
 function ActivityButton({ event, startedAt }: { event: EventRecord; startedAt: string }) {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DayGrid, MonthGrid, shiftMonths, YearGrid } from './CalendarGrids';
 import { isDateInRange, parseDate } from '../../domain/time/calendar';
 import { useLocale } from '../../hooks/useStores';
 import { spacing } from '../../theme/tokens';
@@ -9,6 +8,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
+import { DayGrid, MonthGrid, shiftMonths, YearGrid } from './CalendarGrids';
 
 interface CalendarProps {
   date: string;

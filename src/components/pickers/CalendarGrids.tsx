@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { GridCell } from './GridCell';
 import {
   addLocalDays,
   addLocalMonths,
@@ -16,6 +15,7 @@ import { useLocale } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useTick';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { GridCell } from './GridCell';
 
 interface GridProps {
   date: string;

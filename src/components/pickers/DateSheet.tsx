@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { Calendar } from './Calendar';
-import { DistanceFields, type DistanceInput, getInputDate } from './DistanceFields';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useLocale } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useTick';
 import { Button } from '../common/Button';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Sheet } from '../common/Sheet';
+import { Calendar } from './Calendar';
+import { DistanceFields, type DistanceInput, getInputDate } from './DistanceFields';
 
 const ENTRY_METHODS = ['calendar', 'distance'] as const;
 

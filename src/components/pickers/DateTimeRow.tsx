@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { DateSheet } from './DateSheet';
-import { TimeSheet } from './TimeSheet';
 import { parseDate } from '../../domain/time/calendar';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -10,6 +8,8 @@ import { radii } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
+import { DateSheet } from './DateSheet';
+import { TimeSheet } from './TimeSheet';
 
 interface DateTimeRowProps {
   label: string;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Wheel, WHEEL_ROW_HEIGHT, WHEEL_SIDE_ROW_COUNT } from './Wheel';
 import { getMinuteOfDay, toTime } from '../../domain/time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/localTime';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
-import { radii } from '../../theme/tokens';
+import { CLOCK_DIRECTION, radii } from '../../theme/tokens';
 import { Sheet } from '../common/Sheet';
+import { Wheel, WHEEL_ROW_HEIGHT, WHEEL_SIDE_ROW_COUNT } from './Wheel';
 
 interface TimeSheetProps {
   title: string;
@@ -34,7 +34,7 @@ export function TimeSheet({ title, time, onSelect, onClose }: TimeSheetProps) {
 
   return (
     <Sheet title={title} onClose={onClose} onDone={confirmTime}>
-      <View style={styles.wheels}>
+      <View style={[styles.wheels, CLOCK_DIRECTION]}>
         <View style={styles.selection} />
         {uses24HourClock ? (
           <Wheel
@@ -71,8 +71,7 @@ export function TimeSheet({ title, time, onSelect, onClose }: TimeSheetProps) {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  // Clock digits keep their order in right-to-left languages.
-  wheels: { flexDirection: 'row', justifyContent: 'center', direction: 'ltr' },
+  wheels: { flexDirection: 'row', justifyContent: 'center' },
   selection: {
     position: 'absolute',
     top: WHEEL_SIDE_ROW_COUNT * WHEEL_ROW_HEIGHT,

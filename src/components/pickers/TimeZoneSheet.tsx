@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { searchTimeZones, type TimeZoneOption } from './timeZoneOptions';
 import { getOffsetMs } from '../../domain/time/localTime';
 import { findSupportedTimeZone } from '../../domain/time/timeZones';
 import { useDevice, useLocale } from '../../hooks/useStores';
@@ -11,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { OptionRow } from '../common/OptionSheet';
 import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
+import { searchTimeZones, type TimeZoneOption } from './timeZoneOptions';
 
 interface TimeZoneSheetProps {
   selectedTimeZone: string;

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FeaturePreview } from './FeaturePreview';
 import type { PremiumFeature } from '../../domain/limits';
 import { useIsPremium, useLocale } from '../../hooks/useStores';
 import { LANDSCAPE_THEMES } from '../../theme/landscapeThemes';
@@ -8,6 +7,7 @@ import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { columnStyles } from '../common/Screen';
 import { ThemeArtwork } from '../event/ThemeArtwork';
+import { FeaturePreview } from './FeaturePreview';
 
 export const PAYWALL_THEME = LANDSCAPE_THEMES.night;
 

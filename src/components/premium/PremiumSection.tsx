@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { SubscriptionRows } from './SubscriptionRows';
-import { useSubscriptionStatus } from './useSubscriptionStatus';
 import { useAction } from '../../hooks/useAction';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useIsPremium, useLocale, useStores } from '../../hooks/useStores';
@@ -9,6 +7,8 @@ import { useToast } from '../../hooks/useToast';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
+import { SubscriptionRows } from './SubscriptionRows';
+import { useSubscriptionStatus } from './useSubscriptionStatus';
 
 /** The subscription's part of Settings. */
 export function PremiumSection() {

@@ -1,10 +1,10 @@
-import type { PurchaseNotice } from './usePurchase';
 import { useLocale } from '../../hooks/useStores';
 import type { Plan } from '../../services/billing/BillingService';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
+import type { PurchaseNotice } from './usePurchase';
 
 const NOTICE_ICONS: Record<PurchaseNotice, IconName> = {
   pending: 'hourglass-outline',

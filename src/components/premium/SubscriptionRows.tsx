@@ -1,7 +1,7 @@
-import { useSubscriptionStatus } from './useSubscriptionStatus';
 import { useLocale } from '../../hooks/useStores';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
+import { useSubscriptionStatus } from './useSubscriptionStatus';
 
 /** A subscriber's current period, and the way to the store's own page. */
 export function SubscriptionRows() {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useAnimatedPercent } from './useAnimatedPercent';
 import { radii } from '../../theme/tokens';
+import { useAnimatedPercent } from './useAnimatedPercent';
 
 export interface ProgressProps {
   percent: number;

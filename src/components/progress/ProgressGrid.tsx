@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ProgressProps } from './ProgressBar';
 import { withOpacity } from '../../theme/contrast';
+import type { ProgressProps } from './ProgressBar';
 
 /** A longer interval has one cell for each percent instead of one for each day. */
 const MAX_CELL_COUNT = 100;

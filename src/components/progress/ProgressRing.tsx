@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import { useLocale } from '../../hooks/useStores';
 import type { ProgressProps } from './ProgressBar';
 import { useAnimatedPercent } from './useAnimatedPercent';
-import { useLocale } from '../../hooks/useStores';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { PermissionPrompts } from './PermissionPrompts';
 import { useNotificationPermission } from '../../hooks/useNotifications';
 import { useLocale } from '../../hooks/useStores';
 import { SwitchRow } from '../common/SwitchRow';
+import { PermissionPrompts } from './PermissionPrompts';
 
 interface MilestoneNotificationRowProps {
   isOn: boolean;

@@ -1,4 +1,3 @@
-import { ChipGrid } from './ChipGrid';
 import {
   getMaxOffsetCount,
   listPresetOffsets,
@@ -13,6 +12,7 @@ import type { TranslationKey } from '../../i18n/translate';
 import { Chip } from '../common/Chip';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { TextField } from '../common/TextField';
+import { ChipGrid } from './ChipGrid';
 
 export interface OffsetInput {
   isCustom: boolean;

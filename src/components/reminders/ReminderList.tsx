@@ -1,9 +1,5 @@
 import { useState } from 'react';
 
-import { ChipGrid } from './ChipGrid';
-import { PermissionPrompts } from './PermissionPrompts';
-import { ReminderRow } from './ReminderRow';
-import { ReminderSheet } from './ReminderSheet';
 import type { EventContent } from '../../domain/records/event';
 import type { ReminderDraft } from '../../domain/records/reminder';
 import { DAY_MINUTES, listPresetOffsets } from '../../domain/reminders/offsets';
@@ -13,6 +9,10 @@ import { formatOffset, formatTimeOfDay } from '../../i18n/reminderText';
 import { Chip } from '../common/Chip';
 import { Row } from '../common/Row';
 import { Section, SectionBlock } from '../common/Section';
+import { ChipGrid } from './ChipGrid';
+import { PermissionPrompts } from './PermissionPrompts';
+import { ReminderRow } from './ReminderRow';
+import { ReminderSheet } from './ReminderSheet';
 
 interface ReminderListProps {
   title?: string;

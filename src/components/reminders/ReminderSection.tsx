@@ -1,8 +1,8 @@
-import { NotificationBanner } from './NotificationBanner';
-import { ReminderList } from './ReminderList';
 import type { EventContent } from '../../domain/records/event';
 import type { ReminderDraft } from '../../domain/records/reminder';
 import { useLocale } from '../../hooks/useStores';
+import { NotificationBanner } from './NotificationBanner';
+import { ReminderList } from './ReminderList';
 
 interface ReminderSectionProps {
   event: EventContent;

@@ -1,8 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { createOffsetInput, OffsetFields } from './OffsetFields';
-import { ReminderSoundField } from './ReminderSoundField';
 import type { EventContent } from '../../domain/records/event';
 import type { ReminderDraft } from '../../domain/records/reminder';
 import { parseOffset } from '../../domain/reminders/offsets';
@@ -14,6 +12,8 @@ import { FieldError } from '../common/FieldError';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
+import { createOffsetInput, OffsetFields } from './OffsetFields';
+import { ReminderSoundField } from './ReminderSoundField';
 
 interface ReminderSheetProps {
   event: EventContent;

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ResetSheet } from './ResetSheet';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { useLocale } from '../../hooks/useStores';
 import { useStreakSummary } from '../../hooks/useStreakSummary';
 import { Row } from '../common/Row';
+import { ResetSheet } from './ResetSheet';
 
 export function ResetRows({ event }: { event: EventRecord }) {
   const navigation = useNavigation();

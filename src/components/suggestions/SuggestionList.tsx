@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarState } from './CalendarState';
-import { SuggestionCard } from './SuggestionCard';
 import type { Suggestion } from '../../domain/suggestions/suggestions';
 import { useAction } from '../../hooks/useAction';
 import { useLocale } from '../../hooks/useStores';
@@ -12,6 +10,8 @@ import { spacing } from '../../theme/tokens';
 import { SectionTitle } from '../common/Section';
 import { NotificationBanner } from '../reminders/NotificationBanner';
 import { PermissionPrompts } from '../reminders/PermissionPrompts';
+import { CalendarState } from './CalendarState';
+import { SuggestionCard } from './SuggestionCard';
 
 export function SuggestionList() {
   const { t } = useLocale();

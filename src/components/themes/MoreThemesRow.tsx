@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { ThemeGallery } from './ThemeGallery';
 import type { EventContent } from '../../domain/records/event';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useLocale } from '../../hooks/useStores';
@@ -8,6 +7,7 @@ import { getThemeName } from '../../i18n/themeText';
 import { PREMIUM_THEMES } from '../../theme/premiumThemes';
 import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
+import { ThemeGallery } from './ThemeGallery';
 
 interface MoreThemesRowProps {
   previewEvent: EventContent;

@@ -1,7 +1,5 @@
 import { View } from 'react-native';
 
-import { ThemeTile } from './ThemeTile';
-import { usePreviewAmount } from './usePreviewEvent';
 import type { EventContent } from '../../domain/records/event';
 import { useIsPremium, useLocale } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -15,6 +13,8 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { SectionTitle } from '../common/Section';
 import { Touchable } from '../common/Touchable';
+import { ThemeTile } from './ThemeTile';
+import { usePreviewAmount } from './usePreviewEvent';
 
 const THEMES = [...Object.values(LANDSCAPE_THEMES), ...PREMIUM_THEMES];
 const COLUMN_GAP = 10;

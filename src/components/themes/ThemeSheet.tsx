@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { PreviewEvent } from './usePreviewEvent';
 import type { EventContent } from '../../domain/records/event';
 import { useAction } from '../../hooks/useAction';
 import { useLocale, useStores } from '../../hooks/useStores';
@@ -12,6 +11,7 @@ import { getEventFont } from '../../theme/typography';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { EventCard } from '../event/EventCard';
+import type { PreviewEvent } from './usePreviewEvent';
 
 interface ThemeSheetProps {
   theme: EventTheme;

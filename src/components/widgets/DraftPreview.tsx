@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isLockScreenSize, type WidgetConfig } from '../../domain/records/widgetConfig';
+import { useWidgetConfigs, useWidgetSnapshot } from '../../hooks/useWidgets';
+import { spacing } from '../../theme/tokens';
 import { HomeWidgetPreview } from './HomeWidgetPreview';
 import { LockScreenPreview } from './LockScreenPreview';
 import { LockWidgetPreview } from './LockWidgetPreview';
 import { WidgetBanners } from './WidgetBanners';
-import { isLockScreenSize, type WidgetConfig } from '../../domain/records/widgetConfig';
-import { useWidgetConfigs, useWidgetSnapshot } from '../../hooks/useWidgets';
-import { spacing } from '../../theme/tokens';
 
 /** The widget as it would be if `draft` were saved. */
 export function DraftPreview({ draft }: { draft: WidgetConfig }) {

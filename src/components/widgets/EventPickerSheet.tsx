@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { getWidgetLabel } from './PreviewCounter';
 import { useEventList } from '../../hooks/useEventList';
 import { useRecords } from '../../hooks/useRecords';
 import { useLocale } from '../../hooks/useStores';
@@ -11,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { OptionRow } from '../common/OptionSheet';
 import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
+import { getWidgetLabel } from './PreviewCounter';
 
 interface EventPickerSheetProps {
   selectedEventId: string;

@@ -1,10 +1,5 @@
 import { View } from 'react-native';
 
-import { getWidgetLabel } from './PreviewCounter';
-import { PreviewText } from './PreviewParts';
-import { SmallLayout } from './SmallLayout';
-import { OtherEventRow, WideLayout } from './WideLayout';
-import { WidgetBackground } from './WidgetBackground';
 import { listRotation } from '../../domain/widgets/readCounter';
 import {
   type SnapshotWidget,
@@ -18,6 +13,11 @@ import type { SnapshotBuild } from '../../stores/widgets/buildSnapshot';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { Icon } from '../common/Icon';
+import { getWidgetLabel } from './PreviewCounter';
+import { PreviewText } from './PreviewParts';
+import { SmallLayout } from './SmallLayout';
+import { OtherEventRow, WideLayout } from './WideLayout';
+import { WidgetBackground } from './WidgetBackground';
 
 const MAX_OTHER_EVENT_COUNT = 3;
 

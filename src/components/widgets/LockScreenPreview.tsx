@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PreviewText } from './PreviewParts';
 import { floorToDay, MINUTE_MS, toLocalMs } from '../../domain/time/localTime';
 import { useDevice, useLocale } from '../../hooks/useStores';
 import { useTick } from '../../hooks/useTick';
@@ -9,6 +8,7 @@ import { LANDSCAPE_THEMES } from '../../theme/landscapeThemes';
 import { radii, shadows, spacing, WHITE } from '../../theme/tokens';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { ThemeArtwork } from '../event/ThemeArtwork';
+import { PreviewText } from './PreviewParts';
 
 interface LockScreenPreviewProps {
   /** Replaces the date above the clock. */

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type CounterProps, getSecondaryTimerMs, getWidgetLabel, Summary } from './PreviewCounter';
-import { PreviewProgressBar, PreviewText, PreviewTimer } from './PreviewParts';
 import type { SnapshotWidget, WidgetSnapshot } from '../../domain/widgets/snapshot';
 import { useCounterReading } from '../../hooks/useWidgets';
 import { withOpacity } from '../../theme/contrast';
 import { radii, sizes, spacing, WHITE } from '../../theme/tokens';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { Icon } from '../common/Icon';
+import { type CounterProps, getSecondaryTimerMs, getWidgetLabel, Summary } from './PreviewCounter';
+import { PreviewProgressBar, PreviewText, PreviewTimer } from './PreviewParts';
 
 interface LockWidgetPreviewProps {
   snapshot: WidgetSnapshot;

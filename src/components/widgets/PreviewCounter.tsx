@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PreviewText, PreviewTimer } from './PreviewParts';
 import { type CounterReading, getReadingText } from '../../domain/widgets/readCounter';
 import type { SnapshotWidget } from '../../domain/widgets/snapshot';
 import { spacing } from '../../theme/tokens';
+import { PreviewText, PreviewTimer } from './PreviewParts';
 
 // These follow targets/widget/CounterViews.swift.
 

@@ -1,5 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { ProgressRange } from '../../domain/widgets/snapshot';
+import { withOpacity } from '../../theme/contrast';
+import { spacing } from '../../theme/tokens';
+import { ProgressRing } from '../progress/ProgressRing';
 import {
   type CounterProps,
   getSecondaryTimerMs,
@@ -8,10 +12,6 @@ import {
   UnitLabel,
 } from './PreviewCounter';
 import { PreviewText, PreviewTimer, useProgressPercent } from './PreviewParts';
-import type { ProgressRange } from '../../domain/widgets/snapshot';
-import { withOpacity } from '../../theme/contrast';
-import { spacing } from '../../theme/tokens';
-import { ProgressRing } from '../progress/ProgressRing';
 
 function SecondaryTimer(counter: CounterProps) {
   const timerMs = getSecondaryTimerMs(counter);

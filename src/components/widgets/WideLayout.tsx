@@ -1,5 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { SnapshotWidget, WidgetSnapshot } from '../../domain/widgets/snapshot';
+import { useCounterReading } from '../../hooks/useWidgets';
+import { withOpacity } from '../../theme/contrast';
+import { spacing } from '../../theme/tokens';
+import { FONT_FAMILIES } from '../../theme/typography';
 import {
   type CounterProps,
   getSecondaryTimerMs,
@@ -9,11 +14,6 @@ import {
   UnitLabel,
 } from './PreviewCounter';
 import { EmojiTile, PreviewProgressBar, PreviewText, PreviewTimer } from './PreviewParts';
-import type { SnapshotWidget, WidgetSnapshot } from '../../domain/widgets/snapshot';
-import { useCounterReading } from '../../hooks/useWidgets';
-import { withOpacity } from '../../theme/contrast';
-import { spacing } from '../../theme/tokens';
-import { FONT_FAMILIES } from '../../theme/typography';
 
 interface OtherEventRowProps {
   snapshot: WidgetSnapshot;

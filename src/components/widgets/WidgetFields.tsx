@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { EventPickerSheet } from './EventPickerSheet';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import {
   isLockScreenSize,
@@ -15,6 +14,7 @@ import { Section, SectionBlock } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
 import { ThemeSwatches } from '../event/ThemeSwatches';
 import { MoreThemesRow } from '../themes/MoreThemesRow';
+import { EventPickerSheet } from './EventPickerSheet';
 
 interface WidgetFieldsProps {
   draft: WidgetConfig;

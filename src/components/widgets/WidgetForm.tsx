@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { shallowEqual } from 'fast-equals';
 import { useEffect, useState } from 'react';
 
-import { DraftPreview } from './DraftPreview';
-import { WidgetFields } from './WidgetFields';
 import type { WidgetConfig } from '../../domain/records/widgetConfig';
 import { useAction } from '../../hooks/useAction';
 import { useEvent } from '../../hooks/useRecords';
@@ -16,6 +14,8 @@ import { DiscardGuard } from '../common/DiscardGuard';
 import { EmptyState } from '../common/EmptyState';
 import { BackButton, HeaderTextButton } from '../common/HeaderButtons';
 import { Screen } from '../common/Screen';
+import { DraftPreview } from './DraftPreview';
+import { WidgetFields } from './WidgetFields';
 
 interface WidgetFormProps {
   initialConfig: WidgetConfig;

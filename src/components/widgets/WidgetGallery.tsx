@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { HomeWidgetPreview } from './HomeWidgetPreview';
-import { LockScreenPreview } from './LockScreenPreview';
-import { LockWidgetPreview } from './LockWidgetPreview';
 import {
   isLockScreenSize,
   type WidgetConfig,
@@ -20,6 +17,9 @@ import { spacing } from '../../theme/tokens';
 import { SectionTitle } from '../common/Section';
 import { Touchable } from '../common/Touchable';
 import { RunningActivity } from '../liveActivities/RunningActivity';
+import { HomeWidgetPreview } from './HomeWidgetPreview';
+import { LockScreenPreview } from './LockScreenPreview';
+import { LockWidgetPreview } from './LockWidgetPreview';
 
 interface WidgetButtonProps {
   build: SnapshotBuild;

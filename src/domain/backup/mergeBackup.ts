@@ -1,11 +1,11 @@
 import { deepEqual } from 'fast-equals';
 
-import type { BackupRecord } from './backupFormat';
 import { achievementSchema } from '../records/achievement';
 import { applyEdit, type EditContext } from '../records/applyEdit';
 import { mergeAchievements } from '../records/merges';
 import { findRecord, type RecordCollection } from '../records/recordTables';
 import type { StoredRecord } from '../records/recordTypes';
+import type { BackupRecord } from './backupFormat';
 
 export type RestoreAction = 'add' | 'update' | 'keep';
 

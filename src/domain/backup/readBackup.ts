@@ -1,6 +1,7 @@
 import { toByteArray } from 'base64-js';
 
 import { MAX_PHOTO_BYTES } from '../photos';
+import { RECORD_TYPES } from '../records/recordTypes';
 import { mapInSlices, type ProgressListener } from '../timeSlicing';
 import {
   type Backup,
@@ -12,7 +13,6 @@ import {
   type BackupPhoto,
   type BackupRecord,
 } from './backupFormat';
-import { RECORD_TYPES } from '../records/recordTypes';
 
 export interface ParsedBackup extends Backup {
   /** Entries that are missing or invalid, and records of an event that is. */

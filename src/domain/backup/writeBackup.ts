@@ -1,5 +1,7 @@
 import { fromByteArray } from 'base64-js';
 
+import type { RecordTables } from '../records/recordTables';
+import { RECORD_TYPES, type StoredRecord } from '../records/recordTypes';
 import { mapInSlices, type ProgressListener } from '../timeSlicing';
 import {
   assertBackupSize,
@@ -10,8 +12,6 @@ import {
   type BackupPhoto,
   type BackupRecord,
 } from './backupFormat';
-import type { RecordTables } from '../records/recordTables';
-import { RECORD_TYPES, type StoredRecord } from '../records/recordTypes';
 
 /** A capsule that is past its unlock time but unopened is still a secret. */
 export function isSealedCapsule(record: StoredRecord): boolean {

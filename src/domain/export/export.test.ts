@@ -5,10 +5,10 @@ import { parseFile } from '../../../tests/support/importFiles';
 import { TEST_NOW } from '../../../tests/support/testServices';
 import { buildEvent } from '../../../tests/support/testStores';
 import { getOccurrence } from '../occurrences';
-import { writeCsv } from './writeCsv';
-import { writeIcs } from './writeIcs';
 import { CATEGORIES, MODES, REPEATS } from '../records/event';
 import { toDate, toIsoInstant } from '../time/calendar';
+import { writeCsv } from './writeCsv';
+import { writeIcs } from './writeIcs';
 
 const writeEventIcs = (event) => writeIcs([{ id: 'trip', ...event }], Date.parse(TEST_NOW));
 

@@ -1,5 +1,5 @@
-import { formatIcsDateTime } from './icsText';
 import { DAY_MS, floorToDay, getOffsetMs, MINUTE_MS } from '../time/localTime';
+import { formatIcsDateTime } from './icsText';
 
 const WEEK_MS = 7 * DAY_MS;
 const PAST_WEEK_COUNT = 53;

@@ -1,8 +1,8 @@
 import { getOccurrence } from '../occurrences';
-import { escapeIcsText, foldIcsLine, formatIcsDateTime } from './icsText';
-import { writeIcsTimeZone } from './icsTimeZone';
 import type { EventDraft, EventSchedule } from '../records/event';
 import { DAY_MS } from '../time/localTime';
+import { escapeIcsText, foldIcsLine, formatIcsDateTime } from './icsText';
+import { writeIcsTimeZone } from './icsTimeZone';
 
 export type IcsEvent = EventDraft & {
   /** Stable across exports, so that a calendar updates the event instead of adding a copy. */

@@ -9,8 +9,8 @@ import {
 } from '../records/event';
 import { countCharacters } from '../records/fields';
 import { normalizeSearchText } from '../searchText';
-import { type ImportNotice, type ImportRow, RowError } from './importTypes';
 import { isDateInRange, toDate } from '../time/calendar';
+import { type ImportNotice, type ImportRow, RowError } from './importTypes';
 
 /** The year stored when a file has none. It is a leap year, so that 29 February is valid. */
 export const UNKNOWN_YEAR = 2000;

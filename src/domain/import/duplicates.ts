@@ -1,8 +1,8 @@
 import { getAllDayLocalMs } from '../occurrences';
-import type { ImportDraft, SkippedRow } from './importTypes';
 import type { EventDraft } from '../records/event';
 import type { RecordCollection } from '../records/recordTables';
 import { MINUTE_MS } from '../time/localTime';
+import type { ImportDraft, SkippedRow } from './importTypes';
 
 const FNV_PRIME = 16_777_619;
 const FNV_OFFSET_BASIS = 2_166_136_261;

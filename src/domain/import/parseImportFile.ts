@@ -1,3 +1,4 @@
+import { createMapTask, type PausableTask, runToCompletion } from '../timeSlicing';
 import { splitCsvRows } from './csv/splitCsvRows';
 import { splitIcsRows } from './ics/splitIcsRows';
 import {
@@ -10,7 +11,6 @@ import {
   MAX_IMPORT_MEGABYTES,
   type SkippedRow,
 } from './importTypes';
-import { createMapTask, type PausableTask, runToCompletion } from '../timeSlicing';
 
 const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 

@@ -1,8 +1,8 @@
-import { getDuplicateKey, getImportedEventId } from './duplicates';
-import type { ImportDraft } from './importTypes';
 import { type Category, EVENT_DEFAULTS, toKnownCategory } from '../records/event';
 import type { RecordCollection } from '../records/recordTables';
 import type { RecordEdit } from '../records/recordTypes';
+import { getDuplicateKey, getImportedEventId } from './duplicates';
+import type { ImportDraft } from './importTypes';
 
 const CATEGORY_STYLES: Partial<Record<Category, { emoji: string; themeId: string }>> = {
   birthday: { emoji: '🎂', themeId: 'rose' },

@@ -1,8 +1,8 @@
-import { getEventInsights } from './eventInsights';
-import { getOverview } from './overview';
 import { TEST_NOW } from '../../../tests/support/testServices';
 import { buildEvent } from '../../../tests/support/testStores';
 import { toDate } from '../time/calendar';
+import { getEventInsights } from './eventInsights';
+import { getOverview } from './overview';
 
 const CONTEXT = { nowMs: Date.parse(TEST_NOW), deviceTimeZone: 'Europe/Berlin', firstWeekday: 1 };
 const HABIT = { targetAt: '2026-01-01T11:00:00.000Z', mode: 'countup' };

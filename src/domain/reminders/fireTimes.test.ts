@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { getFireAtMs, getNextReminderTime, getReminderLowerBoundMs } from './fireTimes';
 import { getOccurrence } from '../occurrences';
 import { REPEATS } from '../records/event';
 import { MAX_OFFSET_MINUTES } from '../records/reminder';
 import { MINUTE_MS } from '../time/localTime';
+import { getFireAtMs, getNextReminderTime, getReminderLowerBoundMs } from './fireTimes';
 
 const timeZone = fc.constantFrom('Europe/Berlin', 'Pacific/Pago_Pago', 'Pacific/Kiritimati');
 const settings = fc.record({

@@ -5,10 +5,10 @@ import {
   getOccurrence,
   type Occurrence,
 } from '../occurrences';
-import { DAY_MINUTES } from './offsets';
 import type { EventSchedule } from '../records/event';
 import { addLocalDays, getMinuteOfDay } from '../time/calendar';
 import { DAY_MS, MINUTE_MS, toInstantMs } from '../time/localTime';
+import { DAY_MINUTES } from './offsets';
 
 export interface ReminderSettings {
   deviceTimeZone: string;

@@ -1,4 +1,3 @@
-import { planNotifications } from './notificationPlan';
 import {
   BERLIN_SETTINGS,
   buildEventRecords,
@@ -8,6 +7,7 @@ import {
 import { TEST_NOW } from '../../../tests/support/testServices';
 import { DEFAULT_EVENT_DISPLAY } from '../records/eventDisplay';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/localTime';
+import { planNotifications } from './notificationPlan';
 
 const NOW_MS = Date.parse(TEST_NOW);
 const MILESTONES_ON = {

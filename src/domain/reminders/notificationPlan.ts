@@ -1,15 +1,15 @@
 import type { Milestone } from '../milestones';
 import type { Occurrence } from '../occurrences';
+import { getEventChildren, type RecordTables } from '../records/recordTables';
+import type { EventRecord } from '../records/recordTypes';
+import { getCounterSchedule } from '../resets';
+import { DAY_MS, MINUTE_MS } from '../time/localTime';
 import {
   getNextMilestoneTime,
   getNextReminderTime,
   getReminderLowerBoundMs,
   type ReminderSettings,
 } from './fireTimes';
-import { getEventChildren, type RecordTables } from '../records/recordTables';
-import type { EventRecord } from '../records/recordTypes';
-import { getCounterSchedule } from '../resets';
-import { DAY_MS, MINUTE_MS } from '../time/localTime';
 
 /** iOS keeps 64 pending notifications. The refill notification is the 61st. */
 const MAX_PLANNED_COUNT = 60;

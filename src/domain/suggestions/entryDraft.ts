@@ -1,6 +1,4 @@
 import { getOccurrence } from '../occurrences';
-import type { CalendarEntry } from './calendarEntry';
-import type { SuggestionKind } from './classifyEntry';
 import {
   type EventContent,
   type EventDraft,
@@ -9,6 +7,8 @@ import {
 } from '../records/event';
 import { getDateAt, toDate, toIsoInstant } from '../time/calendar';
 import { findSupportedTimeZone } from '../time/timeZones';
+import type { CalendarEntry } from './calendarEntry';
+import type { SuggestionKind } from './classifyEntry';
 
 /** The instances of one series in the next 12 months, soonest first. */
 export type Series = [CalendarEntry, ...CalendarEntry[]];

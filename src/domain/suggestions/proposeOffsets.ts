@@ -1,9 +1,9 @@
 import { getNextOccurrence } from '../occurrences';
-import type { SuggestionKind } from './classifyEntry';
 import type { EventSchedule } from '../records/event';
 import { getFireAtMs, type ReminderSettings } from '../reminders/fireTimes';
 import { DAY_MINUTES, HOUR_MINUTES, WEEK_MINUTES } from '../reminders/offsets';
 import { DAY_MS } from '../time/localTime';
+import type { SuggestionKind } from './classifyEntry';
 
 const KIND_OFFSETS: Record<SuggestionKind, number[]> = {
   birthday: [WEEK_MINUTES, 0],

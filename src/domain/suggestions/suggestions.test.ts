@@ -1,4 +1,3 @@
-import { suggestEvents, suggestReminders } from './suggestions';
 import {
   BERLIN_SETTINGS,
   buildCalendarEntry,
@@ -8,6 +7,7 @@ import {
 import { TEST_NOW } from '../../../tests/support/testServices';
 import { getDateAt } from '../time/calendar';
 import { DAY_MS } from '../time/localTime';
+import { suggestEvents, suggestReminders } from './suggestions';
 
 const CONTEXT = { ...BERLIN_SETTINGS, nowMs: Date.parse(TEST_NOW) };
 const KEYWORDS = { birthday: 'Geburtstag', anniversary: 'Hochzeitstag', trip: 'Urlaub、旅行' };

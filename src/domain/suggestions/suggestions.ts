@@ -1,14 +1,14 @@
 import { getNextOccurrence } from '../occurrences';
-import type { CalendarEntry } from './calendarEntry';
-import { createClassifier, type Keywords, type SuggestionKind } from './classifyEntry';
-import { createEntryDraft, getEntryDate, type Series } from './entryDraft';
-import { proposeOffsets } from './proposeOffsets';
 import type { EventDraft, EventSchedule } from '../records/event';
 import { getEventChildren, type RecordTables } from '../records/recordTables';
 import type { EventRecord } from '../records/recordTypes';
 import type { ReminderSettings } from '../reminders/fireTimes';
 import { normalizeSearchText } from '../searchText';
 import { getDateAt, toDate } from '../time/calendar';
+import type { CalendarEntry } from './calendarEntry';
+import { createClassifier, type Keywords, type SuggestionKind } from './classifyEntry';
+import { createEntryDraft, getEntryDate, type Series } from './entryDraft';
+import { proposeOffsets } from './proposeOffsets';
 
 export interface Suggestion {
   /** Stable between readings, so that a decision can be remembered. */

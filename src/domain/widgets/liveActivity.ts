@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { ProgressRange } from './snapshot';
 import { HOUR_MS } from '../time/localTime';
+import type { ProgressRange } from './snapshot';
 
 /** iOS ends an activity after 8 hours. Android has no limit, and is given the same. */
 export const LIVE_ACTIVITY_DURATION_MS = 8 * HOUR_MS;

@@ -1,3 +1,4 @@
+import { toInstantMs } from '../time/localTime';
 import type {
   CounterTimeline,
   SnapshotWidget,
@@ -5,7 +6,6 @@ import type {
   TimelineSegment,
   WidgetSnapshot,
 } from './snapshot';
-import { toInstantMs } from '../time/localTime';
 
 // The previews' reading of a snapshot. CI checks that the Swift and Kotlin readers agree with it.
 

@@ -1,8 +1,8 @@
 import type { CounterSegment } from '../counter';
 import { getNextMilestone } from '../milestones';
 import { getProgressInterval } from '../progress';
-import type { ProgressRange } from './snapshot';
 import type { EventContent, EventSchedule } from '../records/event';
+import type { ProgressRange } from './snapshot';
 
 /** A countdown's progress from its start date, or a count-up's toward its next milestone. */
 export function getProgressRange(

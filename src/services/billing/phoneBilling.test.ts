@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 
-import { createPhoneBilling } from './phoneBilling';
 import { loadBillingModule } from '../../../modules/billing';
+import { createPhoneBilling } from './phoneBilling';
 
 jest.mock('../../../modules/billing');
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));

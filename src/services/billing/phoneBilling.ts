@@ -3,9 +3,9 @@ import { addMonths, differenceInMonths } from 'date-fns';
 import { applicationId } from 'expo-application';
 import { openURL } from 'expo-linking';
 
-import type { BillingService } from './BillingService';
 import { loadBillingModule, type NativePurchase } from '../../../modules/billing';
 import { NO_SUBSCRIPTION, pickBestSubscription, PRODUCT_IDS } from '../../domain/entitlement';
+import type { BillingService } from './BillingService';
 
 const MANAGEMENT_URLS = {
   appStore: 'https://apps.apple.com/account/subscriptions',

@@ -6,8 +6,8 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 
-import type { HapticKind, Haptics } from './Haptics';
 import type { HapticPattern } from '../../domain/settings';
+import type { HapticKind, Haptics } from './Haptics';
 
 type Effect = () => Promise<void>;
 

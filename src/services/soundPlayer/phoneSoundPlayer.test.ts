@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { createAudioPlayer } from 'expo-audio';
 
-import { createPhoneSoundPlayer } from './phoneSoundPlayer';
 import { getSoundFileName, SOUND_IDS } from '../../domain/reminders/sounds';
+import { createPhoneSoundPlayer } from './phoneSoundPlayer';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 

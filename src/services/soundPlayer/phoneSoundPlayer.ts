@@ -1,7 +1,7 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import type { SoundPlayer } from './SoundPlayer';
 import type { SoundId } from '../../domain/reminders/sounds';
+import type { SoundPlayer } from './SoundPlayer';
 
 const SOUND_ASSETS: Record<SoundId, number> = {
   chime: require('../../../assets/sounds/chime.wav'),

@@ -3,8 +3,8 @@ import { File } from 'expo-file-system';
 import { requestPermissionsAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { createPhoneWidgets } from './phoneWidgets';
 import { createPhoneLiveActivities } from '../liveActivities/phoneLiveActivities';
+import { createPhoneWidgets } from './phoneWidgets';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-notifications', () => ({ requestPermissionsAsync: jest.fn() }));

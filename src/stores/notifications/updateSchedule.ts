@@ -1,10 +1,10 @@
-import { listNotificationRequests, type NotificationDependencies } from './notificationRequests';
 import type { SoundId } from '../../domain/reminders/sounds';
 import { HOUR_MS } from '../../domain/time/localTime';
 import type {
   NotificationRequest,
   ScheduledNotification,
 } from '../../services/notifications/Notifications';
+import { listNotificationRequests, type NotificationDependencies } from './notificationRequests';
 
 /** How late Android can deliver an inexact alarm. */
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;

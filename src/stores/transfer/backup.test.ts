@@ -3,8 +3,6 @@ import { join } from 'node:path';
 
 import fc from 'fast-check';
 
-import { createBackupFile } from './exportActions';
-import { readBackupFile, restoreBackup } from './restoreActions';
 import { createPickedFile } from '../../../dev/fakeFilePicker';
 import { createSqliteFile } from '../../../tests/support/sqliteFile';
 import { createTestServices } from '../../../tests/support/testServices';
@@ -13,6 +11,8 @@ import { getCapsuleState } from '../../domain/capsules';
 import { MODES, REPEATS } from '../../domain/records/event';
 import { listAllRecords } from '../../domain/records/recordTables';
 import { getPhotoPaths } from '../../domain/records/recordTypes';
+import { createBackupFile } from './exportActions';
+import { readBackupFile, restoreBackup } from './restoreActions';
 
 const FIXTURE = readFileSync(
   join(__dirname, '../../domain/backup/fixtures/version1.yonday'),

@@ -1,8 +1,8 @@
-import { createCsvFile, createIcsFile } from './exportActions';
-import { importDrafts, previewImport } from './importActions';
 import { createPickedFile } from '../../../dev/fakeFilePicker';
 import { buildCalendar, buildVevent } from '../../../tests/support/importFiles';
 import { addEvent, openStores } from '../../../tests/support/testStores';
+import { createCsvFile, createIcsFile } from './exportActions';
+import { importDrafts, previewImport } from './importActions';
 
 const CSV = 'title,date\nExam,2027-06-02\nMove,2027-09-01';
 

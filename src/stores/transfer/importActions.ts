@@ -1,4 +1,3 @@
-import { commitBatch } from './commitBatch';
 import { createDuplicateFilter, getDuplicateKey } from '../../domain/import/duplicates';
 import type { DateOrder, ImportDraft, ImportResult } from '../../domain/import/importTypes';
 import { assertImportSize, createParseTask } from '../../domain/import/parseImportFile';
@@ -12,6 +11,7 @@ import {
 } from '../../domain/timeSlicing';
 import type { PickedFile } from '../../services/filePicker/FilePicker';
 import type { CoreStores } from '../Stores';
+import { commitBatch } from './commitBatch';
 
 /** `parseImportFile` in slices, with duplicates moved to `skippedRows`. Rejects as it throws. */
 export async function previewImport(

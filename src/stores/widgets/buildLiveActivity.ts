@@ -1,5 +1,3 @@
-import { formatCountedDate } from './buildTimeline';
-import { type DisplayContext, getDisplayedEvent } from './displayedEvent';
 import { getLimits } from '../../domain/limits';
 import { DEFAULT_EVENT_DISPLAY } from '../../domain/records/eventDisplay';
 import { getEventChildren } from '../../domain/records/recordTables';
@@ -15,6 +13,8 @@ import {
 import { getProgressRange } from '../../domain/widgets/widgetProgress';
 import { getAmountTexts, getPhaseText } from '../../i18n/counterText';
 import type { Locale } from '../../i18n/locale';
+import { formatCountedDate } from './buildTimeline';
+import { type DisplayContext, getDisplayedEvent } from './displayedEvent';
 
 /** Android's Live Updates are meant only for an event that is about to start. */
 const PROMOTION_LEAD_MS = HOUR_MS;

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { buildLiveActivity } from './buildLiveActivity';
-import { buildSnapshot } from './buildSnapshot';
 import { buildDisplayContext, buildWidgetConfig } from '../../../tests/support/widgetFixtures';
 import { getCounter, getTimeParts } from '../../domain/counter';
 import { MODES, REPEATS } from '../../domain/records/event';
 import { DAY_MS } from '../../domain/time/localTime';
 import { getReadingText, readCounter } from '../../domain/widgets/readCounter';
+import { buildLiveActivity } from './buildLiveActivity';
+import { buildSnapshot } from './buildSnapshot';
 
 const NOW_MS = Date.parse('2027-01-10T14:00:00.000Z');
 const TRIP = { id: 'trip', targetAt: '2027-01-22T17:00:00.000Z' };

@@ -1,8 +1,5 @@
 import { shallowEqual } from 'fast-equals';
 
-import { buildTimeline } from './buildTimeline';
-import { type DisplayContext, getDisplayedEvent } from './displayedEvent';
-import { describeImage } from './widgetImages';
 import { getLimits } from '../../domain/limits';
 import { DEFAULT_EVENT_DISPLAY } from '../../domain/records/eventDisplay';
 import { getEventChildren } from '../../domain/records/recordTables';
@@ -20,6 +17,9 @@ import {
   type WidgetSnapshot,
 } from '../../domain/widgets/snapshot';
 import { listWidgetConfigs } from '../../domain/widgets/widgetConfigs';
+import { buildTimeline } from './buildTimeline';
+import { type DisplayContext, getDisplayedEvent } from './displayedEvent';
+import { describeImage } from './widgetImages';
 
 const SHAPES = Object.keys(WIDGET_FRAMES) as WidgetShape[];
 

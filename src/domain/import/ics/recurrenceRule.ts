@@ -1,9 +1,9 @@
 import ICAL from 'ical.js';
 
-import { type IcsDate, parseIcsDate } from './icsDates';
 import { writeRecurrenceRule } from '../../export/writeIcs';
 import type { EventSchedule } from '../../records/event';
 import { getWeekday } from '../../time/calendar';
+import { type IcsDate, parseIcsDate } from './icsDates';
 
 /** Index 0 is Monday. */
 export const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];

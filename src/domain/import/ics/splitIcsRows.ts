@@ -1,9 +1,9 @@
+import type { PausableTask } from '../../timeSlicing';
 import { createRow, findCategory } from '../createRow';
 import { type ImportContext, type ImportRow, RowError, type RowParser } from '../importTypes';
 import { type IcsComponent, listChildren, readText, splitCalendars } from './icsComponents';
 import { type CalendarContext, isCancelled, readIcsSchedule } from './icsSchedule';
 import { readTimeZones } from './icsTimeZones';
-import type { PausableTask } from '../../timeSlicing';
 
 const ENTRY_NAMES = ['VEVENT', 'VTODO', 'VJOURNAL'];
 

@@ -116,6 +116,25 @@ describe('writing', () => {
     expect(screen.queryByLabelText('Add photos')).toBeNull();
   });
 
+  test('cannot seal while photos are being added', async () => {
+    const { services } = await openComposer();
+    services.photoPicker.pickPhotos = () => new Promise(() => {});
+    await press('Add photos');
+    expect(screen.getByLabelText('Seal')).toBeDisabled();
+  });
+
+  test('does not restore a photo that is removed while another is being added', async () => {
+    const { services } = await openComposer();
+    services.photoPicker.photos = [PHOTO];
+    await press('Add photos');
+    services.photoPicker.pickPhotos = () =>
+      new Promise((resolve) => setTimeout(resolve, 5000, [PHOTO]));
+    await press('Add photos');
+    await press('Remove photo 1');
+    await advanceTime(5000);
+    expect(screen.getAllByLabelText(/^Remove photo/)).toHaveLength(1);
+  });
+
   test('asks before it discards a draft', async () => {
     await openComposer();
     await typeText('Message', MESSAGE);

@@ -34,7 +34,8 @@ export function CapsuleComposer({ event, onSealed }: CapsuleComposerProps) {
   const requirePremium = usePremiumGate();
   const { sealCapsule } = useCapsuleActions();
   const { runAction, isRunning } = useAction();
-  const { draft, errors, hasChanges, updateDraft, handleSubmit } = useCapsuleForm(event);
+  const form = useCapsuleForm(event);
+  const { draft, errors, hasChanges, isAddingPhotos, updateDraft, handleSubmit } = form;
   const [isConfirming, setIsConfirming] = useState(false);
   const date = getDateAt(Date.parse(draft.unlockAt), timeZone);
   const time = getTimeAt(Date.parse(draft.unlockAt), timeZone);
@@ -58,6 +59,7 @@ export function CapsuleComposer({ event, onSealed }: CapsuleComposerProps) {
           label={t('capsule.seal')}
           icon="lock-closed-outline"
           isLoading={isRunning}
+          isDisabled={isAddingPhotos}
           onPress={() => askToSeal()}
         />
       }
@@ -81,7 +83,12 @@ export function CapsuleComposer({ event, onSealed }: CapsuleComposerProps) {
         error={errors.message?.message}
         onChangeText={(message) => updateDraft('message', message)}
       />
-      <PhotoStrip paths={draft.mediaPaths} onChange={(paths) => updateDraft('mediaPaths', paths)} />
+      <PhotoStrip
+        paths={draft.mediaPaths}
+        isAdding={isAddingPhotos}
+        onAdd={form.addPhotos}
+        onRemove={form.removePhoto}
+      />
       <Section>
         <DateTimeRow
           label={t('capsule.opens')}

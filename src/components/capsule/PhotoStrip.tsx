@@ -2,9 +2,8 @@ import { Image } from 'expo-image';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MAX_CAPSULE_PHOTO_COUNT } from '../../domain/records/capsule';
-import { useAction } from '../../hooks/useAction';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
-import { useLocale, useStores } from '../../hooks/useStores';
+import { useLocale } from '../../hooks/useStores';
 import { createStylesHook, usePalette } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
@@ -13,7 +12,9 @@ import { Touchable } from '../common/Touchable';
 
 interface PhotoStripProps {
   paths: string[];
-  onChange(paths: string[]): void;
+  isAdding: boolean;
+  onAdd(): void;
+  onRemove(path: string): void;
 }
 
 function Thumbnail({ path, label, onRemove }: { path: string; label: string; onRemove(): void }) {
@@ -30,18 +31,10 @@ function Thumbnail({ path, label, onRemove }: { path: string; label: string; onR
   );
 }
 
-export function PhotoStrip({ paths, onChange }: PhotoStripProps) {
-  const { services, photos } = useStores();
+export function PhotoStrip({ paths, isAdding, onAdd, onRemove }: PhotoStripProps) {
   const styles = useStyles();
   const palette = usePalette();
   const { t } = useLocale();
-  const { runAction, isRunning } = useAction('errors.photoFailed');
-
-  async function addPhotos() {
-    const picked = await services.photoPicker.pickPhotos(MAX_CAPSULE_PHOTO_COUNT - paths.length);
-    const newPaths = await Promise.all(picked.map(({ bytes }) => photos.getState().add(bytes)));
-    onChange([...paths, ...newPaths]);
-  }
 
   return (
     <Section title={t('capsule.photos', { number: paths.length, limit: MAX_CAPSULE_PHOTO_COUNT })}>
@@ -52,16 +45,12 @@ export function PhotoStrip({ paths, onChange }: PhotoStripProps) {
               key={path}
               path={path}
               label={t('capsule.removePhoto', { number: index + 1 })}
-              onRemove={() => onChange(paths.filter((other) => other !== path))}
+              onRemove={() => onRemove(path)}
             />
           ))}
           {paths.length < MAX_CAPSULE_PHOTO_COUNT && (
-            <Touchable
-              label={t('capsule.addPhotos')}
-              onPress={() => runAction(addPhotos)}
-              style={styles.tile}
-            >
-              {isRunning ? (
+            <Touchable label={t('capsule.addPhotos')} onPress={onAdd} style={styles.tile}>
+              {isAdding ? (
                 <ActivityIndicator color={palette.accent} />
               ) : (
                 <Icon name="add" size={28} tone="accent" />

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
 import { type CapsuleDraft, findDraftErrors, getDefaultUnlockMs } from '../../domain/capsules';
-import { MAX_CAPSULE_MESSAGE_LENGTH } from '../../domain/records/capsule';
+import { MAX_CAPSULE_MESSAGE_LENGTH, MAX_CAPSULE_PHOTO_COUNT } from '../../domain/records/capsule';
 import type { EventSchedule } from '../../domain/records/event';
+import { useAction } from '../../hooks/useAction';
 import { useDevice, useLocale, useStores } from '../../hooks/useStores';
 
 export function useCapsuleForm(event: EventSchedule) {
-  const { clock } = useStores();
+  const { services, clock, photos } = useStores();
+  const photoAction = useAction('errors.photoFailed');
   const { t } = useLocale();
   const timeZone = useDevice((device) => device.timeZone);
   const [defaultValues] = useState<CapsuleDraft>(() => ({
@@ -35,7 +37,7 @@ export function useCapsuleForm(event: EventSchedule) {
     return { values: {}, errors };
   }
 
-  const { control, formState, handleSubmit, setValue, trigger } = useForm<CapsuleDraft>({
+  const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm<CapsuleDraft>({
     defaultValues,
     resolver: validateDraft,
   });
@@ -49,10 +51,26 @@ export function useCapsuleForm(event: EventSchedule) {
     if (formState.isSubmitted) void trigger();
   }
 
+  async function addPhotos() {
+    const maxCount = MAX_CAPSULE_PHOTO_COUNT - getValues('mediaPaths').length;
+    const picked = await services.photoPicker.pickPhotos(maxCount);
+    const newPaths = await Promise.all(picked.map(({ bytes }) => photos.getState().add(bytes)));
+    // Read again, because the user can remove a photo while the new ones are processed.
+    updateDraft('mediaPaths', [...getValues('mediaPaths'), ...newPaths]);
+  }
+
+  function removePhoto(path: string) {
+    const remainingPaths = getValues('mediaPaths').filter((other) => other !== path);
+    updateDraft('mediaPaths', remainingPaths);
+  }
+
   return {
     draft: { ...defaultValues, ...useWatch({ control }) },
     errors: formState.errors,
     hasChanges: formState.isDirty,
+    isAddingPhotos: photoAction.isRunning,
+    addPhotos: () => photoAction.runAction(addPhotos),
+    removePhoto,
     updateDraft,
     handleSubmit,
   };

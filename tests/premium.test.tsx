@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { ThemeArtwork } from '../src/components/event/ThemeArtwork';
 import { listAllRecords } from '../src/domain/records/recordTables';
 import { signInTestUser } from './support/fakeCloud';
+import { simulateTimeout } from './support/functionTimeout';
 import { setPremium } from './support/premium';
 import { advanceTime, press, renderApp, typeText } from './support/renderApp';
 import { createTestServices } from './support/testServices';
@@ -81,6 +82,14 @@ describe('the Paywall', () => {
     await openPaywall();
     await press('Restore');
     expect(screen.getByText(/no active subscription/)).toBeOnTheScreen();
+  });
+
+  test('asks for a retry if getEntitlement times out during a restore', async () => {
+    const app = await openPaywall();
+    simulateTimeout(app.services, 'getEntitlement');
+    await act(() => signInTestUser(app.stores));
+    await press('Restore');
+    expect(screen.getByText(/Check your connection and try again/)).toBeOnTheScreen();
   });
 
   test("takes a subscriber to the store's own page", async () => {

@@ -1,9 +1,11 @@
 import { signInTestUser, TEST_USER } from '../../tests/support/fakeCloud';
+import { simulateTimeout } from '../../tests/support/functionTimeout';
 import { setPremium } from '../../tests/support/premium';
 import { createTestServices } from '../../tests/support/testServices';
 import { launchStores, openStores } from '../../tests/support/testStores';
-import { OFFLINE_GRACE_MS } from '../domain/entitlement';
+import { NO_SUBSCRIPTION, OFFLINE_GRACE_MS } from '../domain/entitlement';
 import { MINUTE_MS } from '../domain/time/localTime';
+import { BackendError } from '../services/backend/Backend';
 
 const PRODUCT_ID = 'yonday_premium_monthly';
 const ACCOUNT_SUBSCRIPTION = {
@@ -66,6 +68,36 @@ describe('a purchase', () => {
     await readRefreshedState(stores);
     const functionNames = services.backend.calls.map(({ functionName }) => functionName);
     expect(functionNames).toEqual(['verifyPurchase', 'getEntitlement']);
+  });
+});
+
+describe('when verifyPurchase times out', () => {
+  let stores;
+
+  beforeEach(async () => {
+    stores = await openStores(services);
+    await signInTestUser(stores);
+    simulateTimeout(services, 'verifyPurchase');
+    await setPremium(stores);
+  });
+
+  test('the device has Premium', () => {
+    expect(stores.entitlement.getState().isPremium).toBe(true);
+  });
+
+  test('the next check links the purchase', async () => {
+    services.backend.handlers.verifyPurchase = () => ACCOUNT_SUBSCRIPTION;
+    expect((await readRefreshedState(stores)).hasAccountEntitlement).toBe(true);
+  });
+
+  test('a restore does not report a transfer from another account', async () => {
+    services.backend.handlers.getEntitlement = () => NO_SUBSCRIPTION;
+    services.backend.handlers.verifyPurchase = () => {
+      throw new BackendError('already-exists', 'The purchase backs another account');
+    };
+    await readRefreshedState(stores);
+    simulateTimeout(services, 'verifyPurchase');
+    await expect(stores.entitlement.getState().restore()).rejects.toThrow('timed out');
   });
 });
 
@@ -146,6 +178,12 @@ describe("the account's entitlement", () => {
   test('holds across a restart while the server is unreachable', async () => {
     services.device.overrides.setState({ isOnline: false });
     expect((await readRefreshedState(await openStores(services))).isPremium).toBe(true);
+  });
+
+  test('holds when getEntitlement times out', async () => {
+    simulateTimeout(services, 'getEntitlement');
+    const { entitlement } = await readRefreshedState(stores);
+    expect(entitlement).toMatchObject({ premium: true, source: 'cache' });
   });
 
   test('ends at sign-out', async () => {

@@ -121,7 +121,11 @@ export function createEntitlementStore(
       async restore() {
         if ((await services.billing.restore()) === 'cancelled') return 'cancelled';
         await checkStore();
-        await checkAccount(true).catch(logCheckError);
+        await checkAccount(true).catch((error) => {
+          // Without the server's answer, neither "notFound" nor a transfer can be confirmed.
+          if (!get().isPremium || get().isLinkedElsewhere) throw error;
+          logCheckError(error);
+        });
         return get().isPremium ? 'restored' : 'notFound';
       },
 

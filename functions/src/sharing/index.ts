@@ -17,6 +17,9 @@ import { createPublicLinks } from './publicLinks';
 import { readShareConfig } from './shareConfig';
 import { createShareSite } from './shareSite';
 
+/** Two waits fit in the function's own 60 s, after which the platform would send its error page. */
+const SITE_TIMEOUT_MS = 25_000;
+
 export function createSharingFunctions(dependencies: FunctionDependencies) {
   const ownerLinks = createOwnerLinks(dependencies, readShareConfig);
   const publicLinks = createPublicLinks(dependencies);
@@ -47,6 +50,7 @@ export function createSharingFunctions(dependencies: FunctionDependencies) {
     share: onRequest(
       createShareSite({
         ...publicLinks,
+        timeoutMs: SITE_TIMEOUT_MS,
         getNowMs: () => dependencies.clock.getNowMs(),
         getConfig: readShareConfig,
         // The build writes these files beside the bundle.

@@ -24,6 +24,7 @@ async function startSite({ event = {}, watermark = true, environment = {}, ...ov
   const dependencies = {
     readView: async (slug) => (slug === SLUG ? { event: { ...EVENT, ...event }, watermark } : null),
     countView: jest.fn(),
+    timeoutMs: 10_000,
     getNowMs: () => Date.parse('2027-01-10T14:00:00.000Z'),
     getConfig: () => readShareConfig({ SHARE_BASE_URL: 'https://yonday.example/', ...environment }),
     readAsset: (path) => Buffer.from(path),
@@ -135,6 +136,16 @@ describe('the page', () => {
     const response = await request(`/s/${SLUG}`);
     expect(response.status).toBe(503);
     expect(await response.text()).not.toContain('no longer shared');
+  });
+
+  test('asks the viewer to try again if the read times out', async () => {
+    const { readText } = await startSite({ readView: () => new Promise(() => {}), timeoutMs: 10 });
+    expect(await readText()).toContain('Please try again in a moment.');
+  });
+
+  test('is served if the view count times out', async () => {
+    const { request } = await startSite({ countView: () => new Promise(() => {}), timeoutMs: 10 });
+    expect((await request(`/s/${SLUG}`)).status).toBe(200);
   });
 });
 

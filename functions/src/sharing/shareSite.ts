@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
@@ -17,6 +18,8 @@ interface ShareSiteDependencies {
   /** Resolves to null if `slug` is malformed, unknown or revoked. */
   readView(slug: string): Promise<SharedView | null>;
   countView(slug: string): Promise<void>;
+  /** The longest wait for `readView`, and for `countView`. */
+  timeoutMs: number;
   getNowMs(): number;
   getConfig(): ShareConfig;
   readAsset(path: string): Buffer;
@@ -43,7 +46,16 @@ function sendNotice(request: Request, response: Response, notice: 'revoked' | 'f
 }
 
 export function createShareSite(dependencies: ShareSiteDependencies) {
-  const { readView, countView, getNowMs, getConfig, readAsset, logError } = dependencies;
+  const { countView, timeoutMs, getNowMs, getConfig, readAsset, logError } = dependencies;
+  const waitForTimeout = () => sleep(timeoutMs, undefined, { ref: false });
+
+  function readView(slug: string) {
+    const timeout = waitForTimeout().then(() => {
+      throw new Error(`readView exceeded timeoutMs ${timeoutMs}`);
+    });
+    return Promise.race([dependencies.readView(slug), timeout]);
+  }
+
   const site = express().disable('x-powered-by').disable('etag').enable('strict routing');
 
   site.use((_request, response, next) => {
@@ -61,7 +73,7 @@ export function createShareSite(dependencies: ShareSiteDependencies) {
     const view = await readView(slug);
     if (!view) return next();
 
-    if (request.method === 'GET') await countView(slug);
+    if (request.method === 'GET') await Promise.race([countView(slug), waitForTimeout()]);
     const page = renderEventPage({
       ...getViewerLocale(request.acceptsLanguages()),
       slug,

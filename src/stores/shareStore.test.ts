@@ -1,4 +1,5 @@
 import { OTHER_USER, signInTestUser, TEST_USER } from '../../tests/support/fakeCloud';
+import { simulateTimeout } from '../../tests/support/functionTimeout';
 import { buildLinkVersion, serveLinks } from '../../tests/support/shareLinks';
 import { createTestServices } from '../../tests/support/testServices';
 import { addEvent, launchStores } from '../../tests/support/testStores';
@@ -77,15 +78,22 @@ describe('updates', () => {
     expect(serverLinks.get(slug).content.title).toBe('Newer');
   });
 
-  test('a failed update is retried', async () => {
+  test('an update that times out is retried', async () => {
     const { services, serverLinks, slug, editEvent } = await launchWithLink();
-    const { updateShareLink } = services.backend.handlers;
-    delete services.backend.handlers.updateShareLink;
+    const endTimeout = simulateTimeout(services, 'updateShareLink');
     await editEvent({ title: 'Lisbon' });
 
-    services.backend.handlers.updateShareLink = updateShareLink;
+    endTimeout();
     await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
     expect(serverLinks.get(slug).content.title).toBe('Lisbon');
+  });
+
+  test("a failing update does not block another event's link", async () => {
+    const { services, stores, serverLinks, editEvent } = await launchWithLink();
+    simulateTimeout(services, 'updateShareLink');
+    await editEvent({ title: 'Lisbon' });
+    await stores.shares.getState().createLink(await addEvent(stores));
+    expect(serverLinks.size).toBe(2);
   });
 
   test('a link that another device revoked is removed', async () => {
@@ -110,6 +118,35 @@ describe('revocation', () => {
     await stores.shares.getState().revokeLink(slug);
     await setDevice({ isOnline: true });
     expect([serverLinks.size, readLinks()]).toEqual([0, []]);
+  });
+
+  test('is retried after a timeout', async () => {
+    const { services, stores, serverLinks, slug } = await launchWithLink();
+    const endTimeout = simulateTimeout(services, 'revokeShareLink');
+    await stores.shares.getState().revokeLink(slug);
+
+    endTimeout();
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+    expect(serverLinks.size).toBe(0);
+  });
+
+  test('is sent even if listShareLinks times out', async () => {
+    const { services, stores, serverLinks, slug, setDevice } = await launchWithLink();
+    await setDevice({ isOnline: false });
+    await stores.shares.getState().revokeLink(slug);
+    simulateTimeout(services, 'listShareLinks');
+    await setDevice({ isOnline: true });
+    expect(serverLinks.size).toBe(0);
+  });
+
+  test('stops being pending once its account has been deleted elsewhere', async () => {
+    const { stores, serverLinks, slug, setDevice, readLinks } = await launchWithLink();
+    await setDevice({ isOnline: false });
+    await stores.shares.getState().revokeLink(slug);
+    serverLinks.clear();
+    await signInTestUser(stores, null);
+    await setDevice({ isOnline: true });
+    expect(readLinks()).toEqual([]);
   });
 
   test('waits for its owner while another account is signed in', async () => {
@@ -161,11 +198,19 @@ describe('deleting the event', () => {
     await jest.advanceTimersByTimeAsync(DELETION_DELAY_MS);
     expect(readLinks()).toMatchObject([{ isRevoking: true }]);
   });
+
+  test('queues the revocation while signed out', async () => {
+    const { stores, eventId, readLinks } = await launchWithLink();
+    await stores.account.getState().signOut({ shouldKeepEvents: true });
+    await stores.events.setDeleted(eventId, true);
+    await jest.advanceTimersByTimeAsync(DELETION_DELAY_MS);
+    expect(readLinks()).toMatchObject([{ isRevoking: true }]);
+  });
 });
 
-test("signing out removes the account's links from the device", async () => {
+test("signing out without keeping the events removes the account's links from the device", async () => {
   const { stores, readLinks } = await launchWithLink();
-  await signInTestUser(stores, null);
+  await stores.account.getState().signOut({ shouldKeepEvents: false });
   await flushRequests();
   expect(readLinks()).toEqual([]);
 });

@@ -1,17 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import {
-  type SharedView,
-  sharedViewSchema,
-  type ShareLink,
-  slugSchema,
-} from '../domain/sharing/shareLink';
+import { findRecord } from '../domain/records/recordTables';
+import type { SharedView, ShareLink } from '../domain/sharing/shareLink';
 import { createTaskQueue } from '../domain/taskQueue';
 import { MINUTE_MS, SECOND_MS } from '../domain/time/localTime';
 import type { CapturableView } from '../services/cardCapture/CardCapture';
 import type { DatabaseChange } from '../services/database/database';
-import { createLinkRequests, isNotFoundError } from './sharing/linkRequests';
-import type { StoredLink } from './sharing/storedLinks';
+import { createLinkRequests } from './sharing/linkRequests';
+import { listOwnLinks, type StoredLink } from './sharing/storedLinks';
 import type { CoreStores, Stores } from './Stores';
 
 /** A revocation is permanent, so it waits until the deletion can no longer be undone. */
@@ -58,24 +54,43 @@ export function createShareStore(
   const isEventDeleted = ({ eventId }: StoredLink) =>
     records.getState().deleted.event.has(eventId) && !undoableEventIds.has(eventId);
 
-  async function exchangeChanges({ shouldPull }: { shouldPull: boolean }) {
-    if (shouldPull) await queueRevocations(isEventDeleted);
-    const ownerId = await readUserId();
-    if (!ownerId || !device.getState().isOnline) return;
-
-    if (shouldPull) {
-      await requests.pullLinks(ownerId);
-      // Another device may have shared an event that has been deleted on this one.
-      await queueRevocations(isEventDeleted);
-    }
-    await requests.pushChanges(ownerId);
+  /** A signed-out account's link stays with its event, so that a deletion can still revoke it. */
+  function removeUnusedLinks(userId: string | undefined) {
+    const isUsed = ({ ownerId, eventId, isRevoking }: StoredLink) =>
+      ownerId === userId ||
+      isRevoking ||
+      findRecord(records.getState(), { type: 'event', id: eventId }) !== undefined;
+    return requests.updateLinks((links) => links.filter(isUsed));
   }
 
-  function runExchange(options: { shouldPull: boolean }) {
+  async function pushChanges() {
+    const userId = await readUserId();
+    if (!userId || !device.getState().isOnline) return;
+    await requests.pushChanges(listOwnLinks(records.getState(), userId));
+  }
+
+  async function pullAndPushChanges() {
+    await queueRevocations(isEventDeleted);
+    const userId = await readUserId();
+    await removeUnusedLinks(userId);
+    if (!device.getState().isOnline) return;
+
+    try {
+      if (userId) await requests.pullLinks(userId);
+      // Another device may have shared an event that has been deleted on this one.
+      await queueRevocations(isEventDeleted);
+    } finally {
+      // A failed pull must not block a revocation.
+      await pushChanges();
+    }
+    await requests.removeEndedLinks(userId);
+  }
+
+  function runExchange(exchange: () => Promise<void>) {
     return enqueue(async () => {
       store.setState({ status: 'loading' });
       try {
-        await exchangeChanges(options);
+        await exchange();
         store.setState({ status: 'idle' });
       } catch (error) {
         diagnostics.getState().logError('shares.synchronize', error);
@@ -95,7 +110,7 @@ export function createShareStore(
       void synchronize();
     }
 
-    function handleCommit({ put = [] }: DatabaseChange) {
+    function handleCommit({ put = [], purge = [] }: DatabaseChange) {
       const sources = put.filter(({ type }) => type === 'event' || type === 'reset');
       const deletedEvents = sources.filter(({ type, deletedAt }) => type === 'event' && deletedAt);
       if (deletedEvents.length > 0) {
@@ -103,23 +118,14 @@ export function createShareStore(
         clearTimeout(deletionTimer);
         deletionTimer = setTimeout(finalizeDeletions, DELETION_DELAY_MS);
       }
-      if (sources.length > 0) void runExchange({ shouldPull: false });
-    }
-
-    async function handleUserChange(previousUserId: string | undefined) {
-      // Queued revocations stay, and are sent when their owner next signs in.
-      await enqueue(() =>
-        requests.updateLinks((links) =>
-          links.filter((link) => link.ownerId !== previousUserId || link.isRevoking),
-        ),
-      ).catch((error) => diagnostics.getState().logError('shares.signOut', error));
-      await synchronize();
+      if (purge.some(({ type }) => type === 'event')) void synchronize();
+      else if (sources.length > 0) void runExchange(pushChanges);
     }
 
     const stopFunctions = [
       records.getState().subscribeToCommits(handleCommit),
       account.subscribe(({ user }, previous) => {
-        if (user?.uid !== previous.user?.uid) void handleUserChange(previous.user?.uid);
+        if (user?.uid !== previous.user?.uid) void synchronize();
       }),
       device.subscribe(({ isOnline, isForeground }, previous) => {
         const hasReconnected = isOnline && !previous.isOnline;
@@ -157,28 +163,21 @@ export function createShareStore(
         const ownerId = await readUserId();
         if (!ownerId) throw new Error(`Creating a link for event ${eventId} needs an account`);
         // The server decides the watermark, so it must know of a purchase that was just made.
-        await entitlement.getState().refresh();
+        if (entitlement.getState().isPremium) await entitlement.getState().refresh();
         // Otherwise the server would return a link whose revocation is queued.
-        await requests.pushChanges(ownerId);
+        const ownLinks = listOwnLinks(records.getState(), ownerId);
+        await requests.pushChanges(ownLinks.filter((link) => link.eventId === eventId));
         return requests.createLink(ownerId, eventId);
       }),
 
     async revokeLink(slug) {
       await queueRevocations((link) => link.slug === slug);
-      await runExchange({ shouldPull: false });
+      await runExchange(pushChanges);
     },
 
-    synchronize: () => runExchange({ shouldPull: true }),
+    synchronize: () => runExchange(pullAndPushChanges),
 
-    async readSharedView(slug) {
-      if (!slugSchema.safeParse(slug).success) return null;
-      try {
-        return sharedViewSchema.parse(await services.backend.call('getSharedEvent', { slug }));
-      } catch (error) {
-        if (isNotFoundError(error)) return null;
-        throw error;
-      }
-    },
+    readSharedView: requests.readSharedView,
 
     start,
   }));

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { DELETION_DELAY_MS } from '../../src/stores/shareStore';
 import { signInTestUser, TEST_USER } from '../support/fakeCloud';
+import { simulateTimeout } from '../support/functionTimeout';
 import { setPremium } from '../support/premium';
 import { advanceTime, press, renderApp } from '../support/renderApp';
 import { buildLinkVersion, serveLinks } from '../support/shareLinks';
@@ -132,6 +133,50 @@ test('Home shows the link of an event that was deleted offline as pending', asyn
   expect(screen.getByText(PENDING_TEXT)).toBeOnTheScreen();
 });
 
+test('Home offers sign-in for a revocation that is pending after sign-out', async () => {
+  const app = await renderWithServer();
+  await act(() => app.stores.shares.getState().createLink('trip'));
+  await act(() => signInTestUser(app.stores, null));
+  await act(() => app.stores.events.setDeleted('trip', true));
+  await advanceTime(DELETION_DELAY_MS);
+  await press('Sign in');
+  expect(getRouteName(app)).toBe('SignIn');
+});
+
+describe('a timeout', () => {
+  test('of createShareLink asks the user to try again', async () => {
+    const app = await openShareSheet();
+    simulateTimeout(app.services, 'createShareLink');
+    await press('Create a live link');
+    await advanceTime(100);
+    expect(screen.getByText(/couldn’t be created\. Please try again/)).toBeOnTheScreen();
+  });
+
+  test('of updateShareLink shows the edit as pending', async () => {
+    const { services, stores } = await openSheetWithLink();
+    simulateTimeout(services, 'updateShareLink');
+    const edit = { type: 'event', id: 'trip', content: { title: 'Lisbon' } };
+    await act(() => stores.records.getState().save([edit]));
+    await advanceTime();
+    expect(screen.getByText(/They’ll be sent automatically/)).toBeOnTheScreen();
+  });
+
+  test('of revokeShareLink says that the link still works', async () => {
+    const app = await openSheetWithLink();
+    simulateTimeout(app.services, 'revokeShareLink');
+    await revokeLink();
+    expect(screen.getByText(PENDING_TEXT)).toBeOnTheScreen();
+  });
+
+  test('of listShareLinks keeps the list and offers a retry', async () => {
+    const app = await openSheetWithLink();
+    simulateTimeout(app.services, 'listShareLinks');
+    await app.navigate('SharedLinks');
+    expect(screen.getByLabelText(/, 0 views$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Try again')).toBeOnTheScreen();
+  });
+});
+
 describe("another device's link", () => {
   async function renderWithRemoteLink(options) {
     const app = await renderWithServer({ events: [], ...options });
@@ -157,16 +202,22 @@ describe("another device's link", () => {
     expect(screen.getByLabelText(/12 days, \d hours until Concert/)).toBeOnTheScreen();
   });
 
-  test('opens on a retry after a server failure', async () => {
+  test('opens on a retry after a timeout', async () => {
     const app = await renderWithRemoteLink({ isSignedIn: false });
-    const { handlers } = app.services.backend;
-    const { getSharedEvent } = handlers;
-    delete handlers.getSharedEvent;
+    const endTimeout = simulateTimeout(app.services, 'getSharedEvent');
     await app.navigate('SharedEvent', { slug: app.slug });
 
-    handlers.getSharedEvent = getSharedEvent;
+    endTimeout();
     await press('Try again');
     expect(screen.getByText('Concert')).toBeOnTheScreen();
+  });
+
+  test("is copied under a new id, so that sync cannot replace the account's original", async () => {
+    const app = await renderWithRemoteLink();
+    await act(() => app.stores.shares.getState().synchronize());
+    await app.navigate('SharedEvent', { slug: app.slug });
+    await press('Add to my events');
+    expect([...app.stores.records.getState().active.event.keys()]).toEqual([`shared-${app.slug}`]);
   });
 
   test('is added to my events only once', async () => {

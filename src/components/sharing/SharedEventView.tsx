@@ -44,9 +44,11 @@ export function SharedEventView({ slug, view, onOpenEvent }: SharedEventViewProp
   const look = useMemo(() => getEventLook(getSharedAppearance(theme), true), [theme]);
   const color = look.theme.textColor;
 
-  // The copy's id derives from the slug, so that opening the link again adds no duplicate.
   const ownLink = useRecords((data) => storedLinks.read(data).find((link) => link.slug === slug));
-  const eventId = ownLink?.eventId ?? `shared-${slug}`;
+  const ownEvent = useEvent(ownLink?.eventId ?? '');
+  // A copy never takes the original's id, because sync would replace the original with it. Its id
+  // derives from the slug, so that opening the link again adds no duplicate.
+  const eventId = ownEvent?.id ?? `shared-${slug}`;
   const isAdded = useEvent(eventId) !== undefined;
 
   async function openEvent() {

@@ -1,16 +1,21 @@
 import { deepEqual } from 'fast-equals';
 
 import { findPendingVersion, getLinkVersion } from '../../domain/sharing/linkChanges';
-import { linkListSchema, shareLinkSchema } from '../../domain/sharing/shareLink';
+import {
+  linkListSchema,
+  sharedViewSchema,
+  shareLinkSchema,
+  slugSchema,
+} from '../../domain/sharing/shareLink';
 import { BackendError } from '../../services/backend/Backend';
 import type { CoreStores } from '../Stores';
-import { listOwnLinks, type StoredLink, storedLinks, toStoredLink } from './storedLinks';
+import { type StoredLink, storedLinks, toStoredLink } from './storedLinks';
 
-export function isNotFoundError(error: unknown): boolean {
+function isNotFoundError(error: unknown): boolean {
   return error instanceof BackendError && error.code === 'not-found';
 }
 
-/** Calls the link functions as `ownerId`, and stores their results. Run one request at a time. */
+/** Calls the link functions and stores their results. Run one request at a time. */
 export function createLinkRequests({ services: { backend }, records }: CoreStores) {
   function updateLinks(getNextLinks: (links: StoredLink[]) => StoredLink[]) {
     return storedLinks.update(records, (links) => {
@@ -43,8 +48,19 @@ export function createLinkRequests({ services: { backend }, records }: CoreStore
       await storeLink(await backend.call('updateShareLink', { slug, ...version }), ownerId);
   }
 
+  async function readSharedView(slug: string) {
+    if (!slugSchema.safeParse(slug).success) return null;
+    try {
+      return sharedViewSchema.parse(await backend.call('getSharedEvent', { slug }));
+    } catch (error) {
+      if (isNotFoundError(error)) return null;
+      throw error;
+    }
+  }
+
   return {
     updateLinks,
+    readSharedView,
 
     async createLink(ownerId: string, eventId: string) {
       const event = records.getState().active.event.get(eventId);
@@ -61,10 +77,21 @@ export function createLinkRequests({ services: { backend }, records }: CoreStore
       ]);
     },
 
+    /**
+     * `userId` cannot send another account's queued revocations. They are removed once the link has
+     * ended in some other way, such as the deletion of its account.
+     */
+    async removeEndedLinks(userId: string | undefined) {
+      for (const { slug, ownerId, isRevoking } of storedLinks.read(records.getState())) {
+        if (!isRevoking || ownerId === userId) continue;
+        if ((await readSharedView(slug)) === null) await removeLink(slug);
+      }
+    },
+
     /** A link that fails does not delay the others. Rejects with the first failure. */
-    async pushChanges(ownerId: string) {
+    async pushChanges(links: StoredLink[]) {
       const results = await Promise.allSettled(
-        listOwnLinks(records.getState(), ownerId).map(async (link) => {
+        links.map(async (link) => {
           try {
             await pushChange(link);
           } catch (error) {

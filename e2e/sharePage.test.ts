@@ -2,6 +2,7 @@ import axe from 'axe-core';
 import { chromium } from 'playwright-core';
 
 import { findChromium } from '../dev/scripts/prerequisites';
+import { createTranslate } from '../src/i18n/translate';
 import { createSignedInClient } from '../tests/support/emulatorClient';
 import { buildLinkVersion } from '../tests/support/shareLinks';
 
@@ -58,6 +59,17 @@ test.each(['Pacific/Honolulu', 'Pacific/Auckland'])(
     expect(await page.locator('time').textContent()).toContain('22 January 2031');
   },
 );
+
+test('ticks in Arabic, with its digits and plural forms', async () => {
+  const { page, readCounter } = await openPage({
+    locale: 'ar-EG',
+    now: '2031-01-19T17:00:00.000Z',
+  });
+  const t = createTranslate('ar', String);
+  expect(await readCounter()).toContain(`٣ ${t('counter.countdown.days', { count: 3 })}`);
+  await page.clock.runFor(1000);
+  expect(await readCounter()).toContain(`٢ ${t('counter.countdown.days', { count: 2 })}`);
+});
 
 test('is readable without JavaScript', async () => {
   const { readCounter } = await openPage({ javaScriptEnabled: false });

@@ -4,7 +4,8 @@ import { PNG } from 'pngjs';
 
 import { loadSampleEvents, navigate, press } from '../support/actions';
 import { launchPhoneBrowser } from '../support/browser';
-import { createLink, subscribe } from '../support/sharing';
+import { setSubscription } from '../support/premium';
+import { createLink } from '../support/sharing';
 import { signUp } from '../support/sync';
 
 let browser;
@@ -39,7 +40,7 @@ test('acceptance check 7: the shared image has a watermark until the user subscr
   const page = await openShareSheet();
   expect(countWatermarkPixels(await shareImage(page))).toBeGreaterThan(1000);
 
-  await subscribe(page);
+  await setSubscription(page, 'active');
   expect(countWatermarkPixels(await shareImage(page))).toBe(0);
 });
 

@@ -2,8 +2,8 @@ import type { Page } from 'playwright-core';
 
 import { renderThemeImage } from '../../functions/src/sharing/themeImage';
 import { loadSampleEvents, navigate, press } from '../support/actions';
+import { setSubscription } from '../support/premium';
 import type { Scene } from '../support/Scene';
-import { subscribe } from '../support/sharing';
 
 const MESSAGE =
   'The thesis is half written and the library closes at ten. If you are reading this, you made it.\n\nGo and thank everyone who made you soup.';
@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
       await stubPhotoPicker(page);
       await navigate(page, 'Capsule', { eventId: 'sample-graduation' });
       await capture('capsule-intro');
-      await subscribe(page);
+      await setSubscription(page, 'active');
       await press(page, 'Write a capsule');
       await press(page, 'Seal');
       await capture('capsule-write-error');

@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
 
-import type { FakeBillingConfig, FakeSubscriptionStatus } from '../../dev/fakeBilling';
+import type { FakeBillingConfig } from '../../dev/fakeBilling';
 import { loadSampleEvents, navigate, press, scrollToEnd } from '../support/actions';
+import { setSubscription } from '../support/premium';
 import type { Scene } from '../support/Scene';
 
 const FEATURES = [
@@ -16,13 +17,6 @@ const FEATURES = [
 
 async function configureStore(page: Page, config: Partial<FakeBillingConfig>) {
   await page.evaluate((values) => yonday.services.billing.config.setState(values), config);
-}
-
-async function setSubscription(page: Page, status: FakeSubscriptionStatus) {
-  await page.evaluate(async (value) => {
-    yonday.services.billing.setStatus(value);
-    await yonday.stores.entitlement.getState().refresh();
-  }, status);
 }
 
 export const scenes: Scene[] = [

@@ -1,6 +1,7 @@
 import { loadSampleEvents, navigate, press, scrollToEnd } from '../support/actions';
+import { setSubscription } from '../support/premium';
 import type { Scene } from '../support/Scene';
-import { createLink, subscribe } from '../support/sharing';
+import { createLink } from '../support/sharing';
 import { setOnline, signUp } from '../support/sync';
 
 export const scenes: Scene[] = [
@@ -10,7 +11,7 @@ export const scenes: Scene[] = [
       await loadSampleEvents(page);
       await navigate(page, 'Share', { eventId: 'sample-trip' });
       await capture('share-signed-out');
-      await subscribe(page);
+      await setSubscription(page, 'active');
       await press(page, 'Story');
       await capture('share-story-premium');
       await navigate(page, 'SharedLinks');
@@ -73,6 +74,20 @@ export const scenes: Scene[] = [
       await capture('share-page');
       await page.setViewportSize({ width: 1280, height: 800 });
       await capture('share-page-desktop');
+    },
+  },
+  {
+    name: 'share-page-arabic',
+    needsEmulators: true,
+    options: { now: null, locale: 'ar-EG' },
+    async run(page, capture) {
+      await signUp(page);
+      await loadSampleEvents(page);
+      const { url, slug } = await createLink(page, 'sample-trip');
+      await page.goto(url);
+      await capture('share-page-arabic');
+      await page.goto(url.replace(slug, 'AAAAAAAAAA'));
+      await capture('share-page-arabic-revoked');
     },
   },
 ];

@@ -1,6 +1,6 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -10,6 +10,7 @@ import { OnboardingHero } from '../components/onboarding/OnboardingHero';
 import { NotificationStep, ThemeStep, WelcomeStep } from '../components/onboarding/onboardingSteps';
 import { StepDots } from '../components/onboarding/StepDots';
 import { useAction } from '../hooks/useAction';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useLocale, useSettings, useStores } from '../hooks/useStores';
 import { getDisplayedTheme } from '../theme/eventLook';
 import { sizes, spacing } from '../theme/tokens';
@@ -28,17 +29,8 @@ export function OnboardingScreen() {
   const [stepIndex, setStepIndex] = useState(0);
   const Step = STEPS[stepIndex] ?? WelcomeStep;
 
-  // Android's back button returns to the previous step instead of leaving the app.
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || stepIndex === 0) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepIndex(stepIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [stepIndex]),
-  );
+  const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+  useAndroidBack(useIsFocused() ? showPreviousStep : undefined);
 
   const finishOnboarding = () => settings.getState().update({ onboardingCompleted: true });
 
@@ -59,10 +51,7 @@ export function OnboardingScreen() {
   return (
     <View style={styles.fill}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <OnboardingHero
-          theme={getDisplayedTheme(themeId, false)}
-          onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
-        />
+        <OnboardingHero theme={getDisplayedTheme(themeId, false)} onBack={showPreviousStep} />
         <Step />
       </ScrollView>
       <View

@@ -1,8 +1,10 @@
 import { createTestServices } from '../../tests/support/testServices';
-import { launchStores } from '../../tests/support/testStores';
+import { openStores } from '../../tests/support/testStores';
 
-function launchWithLock(appLock = true) {
-  return launchStores(createTestServices({ settings: { appLock } }));
+async function launchWithLock(appLock = true) {
+  const stores = await openStores(createTestServices({ settings: { appLock } }));
+  stores.device.getState().start();
+  return { ...stores, stop: stores.appLock.getState().start() };
 }
 
 function stayInBackground({ services: { device } }, durationMs) {
@@ -13,6 +15,15 @@ function stayInBackground({ services: { device } }, durationMs) {
 
 test('the app is locked at launch', async () => {
   expect((await launchWithLock()).appLock.getState().isLocked).toBe(true);
+});
+
+test('a second launch in the same process is locked', async () => {
+  const { appLock, stop } = await launchWithLock();
+  await appLock.getState().unlock();
+
+  stop();
+
+  expect(appLock.getState()).toMatchObject({ isLocked: true, unlockResult: null });
 });
 
 test.each([

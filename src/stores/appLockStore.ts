@@ -75,6 +75,9 @@ export function createAppLockStore(stores: CoreStores): AppLockStore {
     },
 
     start() {
+      const lockIfEnabled = () =>
+        set({ isLocked: settings.getState().appLock, unlockResult: null });
+
       if (settings.getState().appLock) setSwitcherProtection(true);
       const unsubscribers = [
         settings.subscribe(({ appLock }, previous) => {
@@ -83,12 +86,15 @@ export function createAppLockStore(stores: CoreStores): AppLockStore {
         device.subscribe(({ isForeground }, previous) => {
           if (isForeground === previous.isForeground) return;
           if (!isForeground) lastActiveMs = clock.getNowMs();
-          else if (settings.getState().appLock && hasTimedOut()) {
-            set({ isLocked: true, unlockResult: null });
-          }
+          else if (hasTimedOut()) lockIfEnabled();
         }),
       ];
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+      return () => {
+        unsubscribers.forEach((unsubscribe) => unsubscribe());
+        // Android can destroy the activity and keep the process, so the next launch reuses this store.
+        pendingAuthentication = null;
+        lockIfEnabled();
+      };
     },
   }));
 }

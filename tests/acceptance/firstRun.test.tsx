@@ -1,5 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 
+import { mockAndroidBack } from '../support/androidBack';
 import { advanceTime, press, renderApp, typeText } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
 
@@ -27,6 +28,26 @@ describe('onboarding', () => {
     await renderOnboarding();
 
     expect(screen.getByRole('button', { name: 'Language, English' })).toBeOnTheScreen();
+  });
+
+  test('choosing a language translates the step', async () => {
+    await renderOnboarding();
+
+    await press('Language, English');
+    await press('Deutsch');
+
+    expect(screen.getByText('Behalte deine Tage im Blick')).toBeOnTheScreen();
+  });
+
+  test('Android’s back button returns to the previous step', async () => {
+    await renderOnboarding();
+    const pressAndroidBack = mockAndroidBack();
+    await press('Continue');
+    await press('Continue');
+
+    await pressAndroidBack();
+
+    expect(screen.getByText('Pick a look you love')).toBeOnTheScreen();
   });
 
   test('the previewed theme becomes the theme of the first event', async () => {

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDevice, useLocale, useStores } from '../../hooks/useStores';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -13,6 +14,8 @@ export function LockScreen() {
   const isForeground = useDevice((device) => device.isForeground);
 
   useEffect(() => Keyboard.dismiss(), []);
+  // The navigator would close the hidden screens.
+  useAndroidBack(BackHandler.exitApp);
 
   // Only the first attempt is automatic, so that a cancelled prompt stays closed.
   useEffect(() => {

@@ -18,6 +18,8 @@ jest.mock('expo-screen-capture', () => ({
 
 const appLock = createPhoneAppLock();
 
+beforeEach(() => jest.clearAllMocks());
+
 test('the prompt allows the device passcode', async () => {
   expect(await appLock.authenticate('Confirm')).toBe('success');
   expect(LocalAuthentication.authenticateAsync).toHaveBeenCalledWith({
@@ -49,4 +51,11 @@ test.each([
   await appLock.setSwitcherProtection(isEnabled);
 
   expect(ScreenCapture[functionNames[Platform.OS]]).toHaveBeenCalledTimes(1);
+});
+
+test('protection first clears the state that an earlier activity left, on Android only', async () => {
+  await appLock.setSwitcherProtection(true);
+
+  const expectedCount = Platform.OS === 'android' ? 1 : 0;
+  expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledTimes(expectedCount);
 });

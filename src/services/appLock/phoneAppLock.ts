@@ -21,14 +21,16 @@ export function createPhoneAppLock(): AppLockService {
       return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
     },
 
-    setSwitcherProtection(isEnabled) {
+    async setSwitcherProtection(isEnabled) {
       if (Platform.OS === 'ios') {
         return isEnabled
           ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
           : disableAppSwitcherProtectionAsync();
       }
+      // The library ignores a repeated call until this one, but each new activity needs the flag.
+      await allowScreenCaptureAsync();
       // FLAG_SECURE blanks the app in Recents. It also blocks screenshots.
-      return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+      if (isEnabled) await preventScreenCaptureAsync();
     },
   };
 }

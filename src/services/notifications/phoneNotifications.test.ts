@@ -12,7 +12,7 @@ jest.mock('expo-intent-launcher', () => ({
 jest.mock('../../../modules/exact-alarms', () => ({ canScheduleExactAlarms: () => false }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
+  SchedulableTriggerInputTypes: { DATE: 'date', CALENDAR: 'calendar' },
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -46,12 +46,14 @@ test.each([
   expect(await createPhoneNotifications().getPermission()).toBe(expected);
 });
 
-test('schedule passes a date trigger, the sound file and its channel', async () => {
+test('schedule passes an absolute time, the sound file and its channel', async () => {
+  const androidTrigger = { type: 'date', date: DATA.fireAtMs, channelId: 'reminders-harp' };
+  const utcFields = { year: 2027, month: 1, day: 15, hour: 8, minute: 0, second: 0 };
   await createPhoneNotifications().schedule(REQUEST);
   expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'reminder',
     content: { title: 'Trip', body: 'Soon', sound: 'harp.wav', data: DATA },
-    trigger: { type: 'date', date: DATA.fireAtMs, channelId: 'reminders-harp' },
+    trigger: isAndroid ? androidTrigger : { type: 'calendar', timezone: 'UTC', ...utcFields },
   });
 });
 

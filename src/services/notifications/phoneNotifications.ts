@@ -24,6 +24,28 @@ function getChannelId(soundId: SoundId | null): string {
   return `reminders-${soundId ?? 'system'}`;
 }
 
+function createTrigger({
+  fireAtMs,
+  soundId,
+}: NotificationRequest): ExpoNotifications.NotificationTriggerInput {
+  const { DATE, CALENDAR } = ExpoNotifications.SchedulableTriggerInputTypes;
+  if (Platform.OS === 'android') {
+    return { type: DATE, date: fireAtMs, channelId: getChannelId(soundId) };
+  }
+  // On iOS a DATE trigger is an interval from now, which stays wrong after the clock is corrected.
+  const date = new Date(fireAtMs);
+  return {
+    type: CALENDAR,
+    timezone: 'UTC',
+    year: date.getUTCFullYear(),
+    month: date.getUTCMonth() + 1,
+    day: date.getUTCDate(),
+    hour: date.getUTCHours(),
+    minute: date.getUTCMinutes(),
+    second: date.getUTCSeconds(),
+  };
+}
+
 function toExpoRequest(request: NotificationRequest): ExpoNotifications.NotificationRequestInput {
   const { id, title, body, soundId, fireAtMs, fingerprint, target } = request;
   return {
@@ -34,11 +56,7 @@ function toExpoRequest(request: NotificationRequest): ExpoNotifications.Notifica
       sound: soundId ? getSoundFileName(soundId) : true,
       data: { fireAtMs, fingerprint, ...(target && { target }) },
     },
-    trigger: {
-      type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-      date: fireAtMs,
-      channelId: getChannelId(soundId),
-    },
+    trigger: createTrigger(request),
   };
 }
 

@@ -1,18 +1,28 @@
-import { z } from 'zod';
-
 import { parseDate } from './time/calendar';
 import { DAY_MS } from './time/localTime';
 
-/** The run of consecutive local dates, ending at `lastDate`, on which the app was open. */
-export const visitStreakSchema = z.object({ lastDate: z.iso.date(), dayCount: z.int().min(1) });
+/** Exceeds the longest streak that a badge needs, with room for dates from an incorrect clock. */
+const MAX_VISIT_COUNT = 30;
 
-export type VisitStreak = z.infer<typeof visitStreakSchema>;
+/**
+ * `visitDates` are the local dates on which the app was open, in order of visit. Returns the same
+ * array if `date` is already the latest.
+ */
+export function addVisit(visitDates: string[], date: string): string[] {
+  if (visitDates.at(-1) === date) return visitDates;
+  return [...visitDates.filter((visited) => visited !== date), date].slice(-MAX_VISIT_COUNT);
+}
 
-/** Returns `streak` itself if a visit on `date` changes nothing. */
-export function addVisit(streak: VisitStreak | null, date: string): VisitStreak {
-  if (!streak) return { lastDate: date, dayCount: 1 };
-  const elapsedDays = (parseDate(date) - parseDate(streak.lastDate)) / DAY_MS;
+/** The length of the run of consecutive dates that contains the latest visit. */
+export function countStreakDays(visitDates: string[]): number {
+  const dayIndexes = visitDates.map((date) => parseDate(date) / DAY_MS);
+  const latestIndex = dayIndexes.at(-1);
+  if (latestIndex === undefined) return 0;
+
+  let firstIndex = latestIndex;
+  while (dayIndexes.includes(firstIndex - 1)) firstIndex--;
   // Travel to the west can return the device to the previous date.
-  if (elapsedDays === 0 || elapsedDays === -1) return streak;
-  return { lastDate: date, dayCount: elapsedDays === 1 ? streak.dayCount + 1 : 1 };
+  let lastIndex = latestIndex;
+  while (dayIndexes.includes(lastIndex + 1)) lastIndex++;
+  return lastIndex - firstIndex + 1;
 }

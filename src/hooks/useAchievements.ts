@@ -2,13 +2,14 @@ import { useCallback } from 'react';
 
 import { type Achievement, listAchievements } from '../domain/achievements';
 import { MINUTE_MS } from '../domain/time/localTime';
-import { visitStreak } from '../stores/achievementStore';
+import { countStreakDays } from '../domain/visitStreak';
+import { visitDates } from '../stores/achievementStore';
 import { useRecords } from './useRecords';
 import { useTimedValue } from './useTick';
 
 export function useAchievements(): Achievement[] {
   const tables = useRecords((data) => data.active);
-  const visitDayCount = useRecords((data) => visitStreak.read(data)?.dayCount ?? 0);
+  const visitDayCount = countStreakDays(useRecords(visitDates.read));
 
   // A count-up can gain a day at any minute.
   const computeAchievements = useCallback(

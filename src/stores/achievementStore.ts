@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
@@ -10,13 +11,13 @@ import {
 import type { RecordEdit } from '../domain/records/recordTypes';
 import { createTaskQueue } from '../domain/taskQueue';
 import { getDateAt } from '../domain/time/calendar';
-import { addVisit, visitStreakSchema } from '../domain/visitStreak';
+import { addVisit, countStreakDays } from '../domain/visitStreak';
 import { subscribeToResume } from './deviceStore';
 import { defineDeviceValue } from './deviceValue';
 import type { RecordData } from './recordStore';
 import type { CoreStores, Stores } from './Stores';
 
-export const visitStreak = defineDeviceValue('visitStreak', visitStreakSchema.nullable(), null);
+export const visitDates = defineDeviceValue('visitDates', z.array(z.iso.date()), []);
 
 export interface AchievementState {
   /** Unlocked on this device and not yet celebrated, oldest first. */
@@ -45,7 +46,7 @@ export function createAchievementStore(
   function getContext(data: RecordData): AchievementContext {
     return {
       tables: data.active,
-      visitDayCount: visitStreak.read(data)?.dayCount ?? 0,
+      visitDayCount: countStreakDays(visitDates.read(data)),
       nowMs: clock.getNowMs(),
       timeZone: device.getState().timeZone,
     };
@@ -55,7 +56,7 @@ export function createAchievementStore(
     const { isForeground, timeZone } = device.getState();
     if (!isForeground) return;
     const today = getDateAt(clock.getNowMs(), timeZone);
-    await visitStreak.update(records, (streak) => addVisit(streak, today));
+    await visitDates.update(records, (dates) => addVisit(dates, today));
   }
 
   async function unlockEarned(): Promise<AchievementCode[]> {

@@ -1,9 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { formatDiagnostics } from '../src/domain/diagnostics';
+import { BackendError } from '../src/services/backend/Backend';
+import { queuedReports } from '../src/stores/reportStore';
 import { PALETTES } from '../src/theme/tokens';
+import { mockAndroidBack } from './support/androidBack';
 import { addReminder, createServicesWithPermissions } from './support/reminders';
-import { advanceTime, press, renderApp, typeText } from './support/renderApp';
+import { advanceTime, applyChange, press, renderApp, typeText } from './support/renderApp';
 
 const TRIP = { id: 'trip', title: 'Secret trip' };
 
@@ -81,6 +85,29 @@ describe('app lock', () => {
     await setForeground(services, true);
 
     expect(services.appLock.promptCount).toBe(1);
+  });
+
+  test('Android’s back button leaves the app while it is locked', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
+    const { stores } = await openScreen('Privacy');
+    const pressAndroidBack = mockAndroidBack();
+    await applyChange(() => stores.appLock.setState({ isLocked: true, unlockResult: 'cancelled' }));
+
+    await pressAndroidBack();
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+
+  test('authentication withdrawn while the app runs keeps it locked and offers a retry', async () => {
+    const { services } = await openScreen('Tabs', { settings: { appLock: true } });
+
+    await setForeground(services, false);
+    await applyChange(() => services.device.setPermission('biometrics', 'denied'));
+    await advanceTime(61_000);
+    await setForeground(services, true);
+
+    expect(screen.getByText(/couldn’t confirm that it’s you/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Unlock' })).toBeEnabled();
   });
 
   test('the app is covered in the background', async () => {
@@ -211,6 +238,35 @@ describe('report', () => {
     await advanceTime();
 
     expect(screen.getByText('Your report has been sent.')).toBeOnTheScreen();
+  });
+
+  test('a server that does not answer leaves the report saved for later', async () => {
+    const { intake, stores } = await writeReport();
+    intake.mockReturnValue(new Promise(() => undefined));
+
+    await press('Send report');
+    await advanceTime(8000);
+
+    expect(screen.getByText('Saved for later')).toBeOnTheScreen();
+    expect(queuedReports.read(stores.records.getState())).toHaveLength(1);
+  });
+
+  test.each([
+    ['succeeds', 1, 'Your report has been sent.'],
+    ['times out again', 2, /can’t be sent right now/],
+  ])('after a timeout, a retry that %s says so', async (_title, timeoutCount, expectedText) => {
+    const { intake, navigate } = await writeReport();
+    for (let index = 0; index < timeoutCount; index++) {
+      jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+      intake.mockRejectedValueOnce(new BackendError('deadline-exceeded', 'Timeout'));
+    }
+    await press('Send report');
+    await press('Done');
+    await navigate('ReportIssue');
+
+    await press('Try again');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('leaving with typed text asks first', async () => {

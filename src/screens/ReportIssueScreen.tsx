@@ -13,8 +13,9 @@ import type { ReportForm } from '../domain/issueReport';
 import { useAction } from '../hooks/useAction';
 import { useRecords } from '../hooks/useRecords';
 import { useIsPremium, useLocale, useStores } from '../hooks/useStores';
+import { useToast } from '../hooks/useToast';
 import type { ScreenProps } from '../navigation/routes';
-import { queuedReports } from '../stores/reportStore';
+import { queuedReports, type ReportStatus } from '../stores/reportStore';
 
 const OUTCOME_LOOKS = {
   sent: { landscapeId: 'sage', icon: 'checkmark' },
@@ -23,12 +24,13 @@ const OUTCOME_LOOKS = {
 
 export function ReportIssueScreen({ navigation }: ScreenProps<'ReportIssue'>) {
   const { t } = useLocale();
-  const { submit, sendQueued } = useStores().reports.getState();
+  const { submit, retry } = useStores().reports.getState();
+  const { showError, showSuccess } = useToast();
   const isPremium = useIsPremium();
   const queuedCount = useRecords((data) => queuedReports.read(data).length);
   const { runAction, isRunning } = useAction();
   const [diagnostics, setDiagnostics] = useState<Diagnostics | null>(null);
-  const [outcome, setOutcome] = useState<keyof typeof OUTCOME_LOOKS | null>(null);
+  const [outcome, setOutcome] = useState<ReportStatus | null>(null);
   const { control, handleSubmit, formState } = useForm<ReportForm>({
     defaultValues: { category: 'bug', text: '', replyAddress: '' },
   });
@@ -36,6 +38,11 @@ export function ReportIssueScreen({ navigation }: ScreenProps<'ReportIssue'>) {
   const submitReport = handleSubmit(async (form) =>
     setOutcome(await submit({ ...form, diagnostics })),
   );
+
+  async function retryQueuedReports() {
+    if ((await retry()) === 'sent') showSuccess(t('report.sent.body'));
+    else showError(t('report.queued.body'));
+  }
 
   if (outcome) {
     const status = queuedCount === 0 ? 'sent' : outcome;
@@ -68,7 +75,7 @@ export function ReportIssueScreen({ navigation }: ScreenProps<'ReportIssue'>) {
         <Banner
           icon="time-outline"
           message={t('report.waiting', { count: queuedCount })}
-          action={{ label: t('common.retry'), onPress: () => runAction(sendQueued) }}
+          action={{ label: t('common.retry'), onPress: () => runAction(retryQueuedReports) }}
         />
       )}
       {isPremium && <Banner icon="sparkles-outline" message={t('report.priority')} />}

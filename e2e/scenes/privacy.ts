@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
         yonday.stores.achievements.setState({ celebrationQueue: [] });
       });
       await capture('badges');
-      await navigate(page, 'Tabs', { screen: 'Home' });
+      await navigate(page, 'EventDetail', { eventId: 'sample-sailing' });
       await page.evaluate(() =>
         yonday.stores.achievements.setState({ celebrationQueue: ['yearCountUp'] }),
       );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -9,7 +9,7 @@ import type { AchievementCode } from '../../domain/achievements';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useDevice, useLocale, useSettings, useStores } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
-import { durations, radii, shadows, sizes, spacing } from '../../theme/tokens';
+import { durations, radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Celebration } from '../common/Celebration';
 import { Icon } from '../common/Icon';
@@ -19,6 +19,8 @@ import { Touchable } from '../common/Touchable';
 import { BADGE_LOOKS } from './badgeLooks';
 
 const DISPLAY_DURATION_MS = 4000;
+/** Clears the tab bar, a screen's footer and a toast. A new event's title and counter stay visible. */
+const BOTTOM_OFFSET = 140;
 
 function CelebrationCard({ code }: { code: AchievementCode }) {
   const styles = useStyles();
@@ -42,12 +44,11 @@ function CelebrationCard({ code }: { code: AchievementCode }) {
     navigation.navigate('Tabs', { screen: 'Badges' }, { pop: true });
   }
 
-  // Below the header, so that the back button stays within reach.
   return (
     <Animated.View
-      entering={FadeInUp.duration(durations.normal)}
+      entering={FadeInDown.duration(durations.normal)}
       exiting={FadeOut.duration(durations.fast)}
-      style={[styles.container, { top: insets.top + sizes.header }]}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <Touchable label={label} onPress={openBadges} style={styles.card}>
         <Illustration {...BADGE_LOOKS[code]} size={60} />

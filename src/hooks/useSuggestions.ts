@@ -10,7 +10,7 @@ import { createSuggestionStore, suggestionDecisions } from '../stores/suggestion
 import { useRecords } from './useRecords';
 import { useDevice, useLocale, useSettings, useStores } from './useStores';
 
-/** Each decision reveals the next suggestion, so a full calendar is never a wall of cards. */
+/** Each decision reveals the next suggestion, so the list stays short with a full calendar. */
 const MAX_VISIBLE_COUNT = 12;
 
 /** Reads the calendar while mounted, and returns the suggestions that await a decision. */
@@ -27,24 +27,33 @@ export function useSuggestions() {
   const deviceTimeZone = useDevice((device) => device.timeZone);
   const allDayReminderTime = useSettings((settings) => settings.allDayReminderTime);
 
-  const suggestions = useMemo(() => {
-    const context = { nowMs, deviceTimeZone, allDayReminderTime };
+  const context = useMemo(
+    () => ({ nowMs, deviceTimeZone, allDayReminderTime }),
+    [nowMs, deviceTimeZone, allDayReminderTime],
+  );
+
+  const eventSuggestions = useMemo(() => {
+    if (entries.length === 0) return [];
     const keywords = {
       birthday: t('suggestions.searchKeywords.birthday'),
       anniversary: t('suggestions.searchKeywords.anniversary'),
       trip: t('suggestions.searchKeywords.trip'),
     };
-    return {
-      events: suggestEvents(entries, event.values(), keywords, context),
-      reminders: suggestReminders({ event, reminder }, context),
-    };
-  }, [entries, event, reminder, t, nowMs, deviceTimeZone, allDayReminderTime]);
+    return suggestEvents(entries, event.values(), keywords, context);
+  }, [entries, event, t, context]);
+
+  // Each proposal needs Intl, so only those that can become visible are made.
+  const maxCount = MAX_VISIBLE_COUNT + Object.keys(decisions).length;
+  const reminderSuggestions = useMemo(
+    () => suggestReminders({ event, reminder }, context, maxCount),
+    [event, reminder, context, maxCount],
+  );
 
   const listUndecided = (list: Suggestion[]) =>
     list.filter(({ id }) => !decisions[id]).slice(0, MAX_VISIBLE_COUNT);
   return {
     ...state,
-    eventSuggestions: listUndecided(suggestions.events),
-    reminderSuggestions: listUndecided(suggestions.reminders),
+    eventSuggestions: listUndecided(eventSuggestions),
+    reminderSuggestions: listUndecided(reminderSuggestions),
   };
 }

@@ -14,7 +14,7 @@ interface CalendarStateProps {
   onRetry(): Promise<void>;
 }
 
-/** Takes the place of the calendar's suggestions while there are none to show. */
+/** Replaces the calendar's suggestions while there are none to show. */
 export function CalendarState({ status, onRequestPermission, onRetry }: CalendarStateProps) {
   const { t } = useLocale();
   const palette = usePalette();

@@ -139,6 +139,14 @@ describe('suggestReminders', () => {
     ]);
   });
 
+  test('maxCount keeps the soonest events', () => {
+    const tables = buildTables([
+      ...buildEventRecords({ id: 'later', targetAt: '2027-06-01T00:00:00.000Z' }),
+      ...buildEventRecords({ id: 'sooner' }),
+    ]);
+    expect(suggestReminders(tables, CONTEXT, 1)).toMatchObject([{ eventId: 'sooner' }]);
+  });
+
   test.each([
     ['has a reminder', { offsets: [0] }],
     ['has passed', { targetAt: '2026-01-01T00:00:00.000Z' }],

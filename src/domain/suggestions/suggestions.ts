@@ -73,11 +73,11 @@ function createEventIndex({ nowMs, deviceTimeZone }: SuggestionContext) {
   return {
     add(event: Suggestion['event']) {
       const date = getDate(event);
-      titlesByDate.set(date, [...(titlesByDate.get(date) ?? []), getWords(event.title)]);
+      titlesByDate.set(date, [...(titlesByDate.get(date) ?? []), event.title]);
     },
     has(event: Suggestion['event']) {
       const words = getWords(event.title);
-      const titles = titlesByDate.get(getDate(event)) ?? [];
+      const titles = (titlesByDate.get(getDate(event)) ?? []).map(getWords);
       return titles.some((title) => title.includes(words) || words.includes(title));
     },
   };
@@ -119,10 +119,11 @@ function getEventKind({ category, repeat, allDay }: EventRecord): SuggestionKind
   return CATEGORY_KINDS[category] ?? (allDay ? 'allDay' : 'appointment');
 }
 
-/** Reminders for the upcoming events that have none, soonest first. */
+/** Reminders for the soonest `maxCount` upcoming events that have none. */
 export function suggestReminders(
   tables: Pick<RecordTables, 'event' | 'reminder'>,
   context: SuggestionContext,
+  maxCount = Infinity,
 ): Suggestion[] {
   const { nowMs, deviceTimeZone } = context;
   return [...tables.event.values()]
@@ -131,6 +132,7 @@ export function suggestReminders(
     .map((event) => ({ event, nextMs: getNextOccurrence(event, nowMs, deviceTimeZone).instantMs }))
     .filter(({ nextMs }) => nextMs > nowMs)
     .sort((first, second) => first.nextMs - second.nextMs)
+    .slice(0, maxCount)
     .map(({ event }) => {
       const kind = getEventKind(event);
       const proposedOffsets = proposeOffsets(kind, event, nowMs, context);

@@ -15,5 +15,5 @@ export function ChipGrid({ radioLabel, children }: { radioLabel?: string; childr
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

@@ -1,8 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { setPremium } from './support/premium';
-import { buildCalendarEntry, createServicesWithPermissions } from './support/reminders';
-import { press, renderApp } from './support/renderApp';
+import {
+  buildCalendarEntry,
+  changeSystemPermission,
+  createServicesWithPermissions,
+} from './support/reminders';
+import { applyChange, press, renderApp } from './support/renderApp';
 
 function createCalendarServices(permission = 'granted') {
   const services = createServicesWithPermissions({
@@ -63,10 +67,17 @@ test('a denied permission shows an explanation and opens the system settings', a
 
 test('the calendar is read on return from the system settings', async () => {
   const { services } = await renderSuggestions({ services: createCalendarServices('denied') });
-  await act(async () => services.device.overrides.setState({ isForeground: false }));
-  await act(async () => services.device.setPermission('calendar', 'granted'));
-  await act(async () => services.device.overrides.setState({ isForeground: true }));
+  await applyChange(() => changeSystemPermission(services.device, 'calendar', 'granted'));
   expect(screen.getByText('Mum’s birthday')).toBeOnTheScreen();
+});
+
+test('withdrawing the permission removes the entries and offers the system settings', async () => {
+  const { services } = await renderSuggestions();
+
+  await applyChange(() => changeSystemPermission(services.device, 'calendar', 'denied'));
+
+  expect(screen.queryByText('Mum’s birthday')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
 
 test('a failed read can be retried', async () => {

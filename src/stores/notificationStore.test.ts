@@ -4,6 +4,7 @@ import {
   createServicesWithPermissions,
   toFireTimes,
 } from '../../tests/support/reminders';
+import { TEST_NOW } from '../../tests/support/testServices';
 import { addEvent, launchStores, openStores } from '../../tests/support/testStores';
 
 const DAY_BEFORE = '2027-01-21T17:00:00.000Z';
@@ -122,6 +123,27 @@ describe('reschedule', () => {
     expect(toFireTimes(notifications.listDelivered())).toEqual([DAY_BEFORE]);
   });
 
+  test.each(['2026-01-10T14:00:00Z', '2028-01-10T14:00:00Z'])(
+    'a reminder is scheduled once after the clock returns from %s',
+    async (incorrectNow) => {
+      const { notifications, device, reschedule } = await setUpReminder();
+      device.setNow(incorrectNow);
+      await reschedule();
+      device.setNow(TEST_NOW);
+      await reschedule();
+      expect(toFireTimes(notifications.listPending())).toEqual([DAY_BEFORE]);
+    },
+  );
+
+  test('a permission that is withdrawn and granted again restores the schedule', async () => {
+    const { notifications, device, reschedule } = await setUpReminder();
+    device.setPermission('notifications', 'denied');
+    await reschedule();
+    device.setPermission('notifications', 'granted');
+    await reschedule();
+    expect(toFireTimes(notifications.listPending())).toEqual([DAY_BEFORE]);
+  });
+
   test('granting exact alarms makes a scheduled reminder punctual', async () => {
     const { stores, notifications, device } = await setUpReminder({
       permissions: { exactAlarms: 'denied' },
@@ -223,6 +245,16 @@ describe('automatic runs', () => {
     await stores.settings.getState().update({ allDayReminderTime: '07:15' });
     await flushTimers();
     expect(toFireTimes(notifications.listPending())).toEqual(['2027-01-21T06:15:00.000Z']);
+  });
+
+  test('a change of language rewrites scheduled notifications', async () => {
+    const { stores, notifications } = await setUpStarted({ reminder: { offsetMinutes: 0 } });
+    await stores.settings.getState().update({ language: 'de' });
+    await flushTimers();
+    expect(stores.locale.getState().language).toBe('de');
+    expect(notifications.listPending()).toMatchObject([
+      { body: stores.locale.getState().t('notifications.now') },
+    ]);
   });
 
   test('a change of locale rewrites scheduled notifications', async () => {

@@ -1,8 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { setPremium } from '../support/premium';
-import { addReminder, createServicesWithPermissions, toFireTimes } from '../support/reminders';
-import { advanceTime, press, renderApp, typeText } from '../support/renderApp';
+import {
+  addReminder,
+  changeSystemPermission,
+  createServicesWithPermissions,
+  toFireTimes,
+} from '../support/reminders';
+import { advanceTime, applyChange, press, renderApp, typeText } from '../support/renderApp';
 
 const TRIP = { id: 'trip' };
 const RESCHEDULE_MS = 1000;
@@ -65,13 +70,27 @@ describe('permissions', () => {
       permissions: { notifications: 'denied' },
       prepare: addDayBeforeReminder,
     });
-    await act(async () => device.overrides.setState({ isForeground: false }));
-    await act(async () => device.setPermission('notifications', 'granted'));
-    await act(async () => device.overrides.setState({ isForeground: true }));
+    await applyChange(() => changeSystemPermission(device, 'notifications', 'granted'));
 
     expect(getDayBeforeSwitch()).toBeChecked();
     expect(screen.queryByText(/Notifications are off/)).toBeNull();
   });
+
+  test.each([
+    ['notifications', /Notifications are off for Yonday/],
+    ['exactAlarms', /may be up to an hour late/],
+  ])(
+    'withdrawing %s keeps the reminder and offers the system settings',
+    async (name, expectedText) => {
+      const { device, listReminders } = await renderReminders({ prepare: addDayBeforeReminder });
+
+      await applyChange(() => changeSystemPermission(device, name, 'denied'));
+
+      expect(listReminders()).toMatchObject([{ enabled: true }]);
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    },
+  );
 
   test('the explanation precedes the system prompt', async () => {
     const { notifications } = await renderReminders({
@@ -186,6 +205,51 @@ test('Detail summarises the enabled reminders', async () => {
   await act(() => addReminder(stores, TRIP.id, { offsetMinutes: 0 }));
   await navigate('EventDetail', { eventId: TRIP.id });
   expect(screen.getByRole('button', { name: 'Reminders, 1 day before, +1' })).toBeOnTheScreen();
+});
+
+describe('Settings', () => {
+  async function renderSettings(options) {
+    const app = await renderReminders(options);
+    await app.navigate('Settings');
+    return app;
+  }
+
+  test('the all-day reminder time moves a scheduled reminder', async () => {
+    const { notifications } = await renderSettings({
+      event: { allDay: true },
+      prepare: addDayBeforeReminder,
+    });
+
+    await press('All-day reminder time, 09:00');
+    fireEvent(screen.getByLabelText('Hour'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+    await press('Done');
+    await advanceTime(RESCHEDULE_MS);
+
+    expect(toFireTimes(notifications.listPending())).toEqual(['2027-01-21T09:00:00.000Z']);
+  });
+
+  test('the Notifications row requests an undetermined permission', async () => {
+    await renderSettings({ permissions: { notifications: 'undetermined' } });
+    await press('Notifications, Off');
+    expect(screen.getByRole('button', { name: 'Notifications, On' })).toBeOnTheScreen();
+  });
+
+  test('the Notifications row opens the system settings after a denial', async () => {
+    const { notifications } = await renderSettings({ permissions: { notifications: 'denied' } });
+    await press('Notifications, Off');
+    expect(notifications.system.settingsOpenCount).toBe(1);
+  });
+
+  test.each([
+    ['Sounds and haptics, Premium', 'Sounds'],
+    ['Suggestions, Premium', 'Suggestions'],
+  ])('"%s" opens %s', async (label, expectedRouteName) => {
+    const { navigation } = await renderSettings();
+    await press(label);
+    expect(navigation.getCurrentRoute().name).toBe(expectedRouteName);
+  });
 });
 
 describe('a tap on a notification', () => {

@@ -42,6 +42,13 @@ export function createServicesWithPermissions(permissions, options) {
   return services;
 }
 
+/** Leaves the app, changes a permission in the system settings, and returns. */
+export function changeSystemPermission(device, name, status) {
+  device.overrides.setState({ isForeground: false });
+  device.setPermission(name, status);
+  device.overrides.setState({ isForeground: true });
+}
+
 export function toFireTimes(notifications) {
   return notifications.map(({ fireAtMs }) => new Date(fireAtMs).toISOString());
 }

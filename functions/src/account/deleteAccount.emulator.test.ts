@@ -120,6 +120,20 @@ describe('after a failure midway', () => {
   });
 });
 
+test('the scheduled function continues past an account that fails', async () => {
+  const accounts = [await setUpInterruptedDeletion(), await setUpInterruptedDeletion()];
+  const [failing, other] = accounts.sort((first, second) => (first.uid < second.uid ? -1 : 1));
+  const { auth } = failing.dependencies;
+  const deleteUser = (uid) =>
+    uid === failing.uid ? Promise.reject(new Error('Outage')) : auth.deleteUser(uid);
+
+  await expect(
+    finishInterruptedDeletions({ ...failing.dependencies, auth: { deleteUser } }),
+  ).rejects.toThrow('failed for 1 accounts');
+
+  expect(await other.hasUser()).toBe(false);
+});
+
 test('a request repeated after success succeeds', async () => {
   const { dependencies, token } = await setUpAccount();
   await deleteAccount(dependencies, {}, token);

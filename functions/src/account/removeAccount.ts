@@ -31,7 +31,7 @@ export async function removeAccount(
   });
 }
 
-/** Completes the deletions that failed midway and that their users did not repeat. */
+/** Completes the deletions that failed midway. A failure affects only its own account. */
 export async function finishInterruptedDeletions(
   dependencies: FunctionDependencies,
 ): Promise<void> {
@@ -39,5 +39,10 @@ export async function finishInterruptedDeletions(
     .collection(DELETED_ACCOUNTS_COLLECTION)
     .where('isComplete', '==', false)
     .get();
-  for (const { id } of docs) await removeAccount(dependencies, id);
+  const errors: unknown[] = [];
+  for (const { id } of docs)
+    await removeAccount(dependencies, id).catch((error) => errors.push(error));
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `The deletion failed for ${errors.length} accounts`);
+  }
 }

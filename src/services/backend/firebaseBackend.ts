@@ -1,3 +1,4 @@
+import type { Auth } from 'firebase/auth';
 import type { FirestoreSettings } from 'firebase/firestore';
 import { type Functions, type FunctionsError, httpsCallable } from 'firebase/functions';
 
@@ -12,17 +13,38 @@ function toBackendError({ code, message, details }: FunctionsError): BackendErro
   return new BackendError(backendCode ?? 'internal', message, details);
 }
 
+interface BackendClient {
+  auth: Auth;
+  functions: Functions;
+  firestoreSettings: FirestoreSettings;
+}
+
 export function createFirebaseBackend(
-  functions: Functions,
-  firestoreSettings: FirestoreSettings,
+  { auth, functions, firestoreSettings }: BackendClient,
   functionsUrl: string,
 ): Backend {
+  async function sendRequest(functionName: string, request: unknown) {
+    try {
+      return (await httpsCallable(functions, functionName)(request)).data;
+    } catch (error) {
+      throw toBackendError(error as FunctionsError);
+    }
+  }
+
   return {
     async call(functionName, request) {
+      const user = auth.currentUser;
       try {
-        return (await httpsCallable(functions, functionName)(request)).data;
+        return await sendRequest(functionName, request);
       } catch (error) {
-        throw toBackendError(error as FunctionsError);
+        if (!user || (error as BackendError).code !== 'unauthenticated') throw error;
+        // The SDK sends no ID token if its refresh failed, and an expired one if the device's clock
+        // has been set back. A refresh that Firebase refuses signs the user out.
+        await user.getIdToken(true).catch(({ message }) => {
+          throw new BackendError('unavailable', `The ID token refresh failed: ${message}`);
+        });
+        if (auth.currentUser?.uid !== user.uid) throw error;
+        return sendRequest(functionName, request);
       }
     },
 

@@ -33,12 +33,12 @@ export function createFirebaseClient(
 }
 
 export function createFirebaseServices(
-  { auth, stagingAuth, firestoreSettings, functions }: FirebaseClient,
+  client: FirebaseClient,
   functionsUrl: string,
   identityProviders: IdentityProviders,
 ): Pick<Services, 'auth' | 'backend'> {
   return {
-    auth: createFirebaseAuth(auth, stagingAuth, identityProviders),
-    backend: createFirebaseBackend(functions, firestoreSettings, functionsUrl),
+    auth: createFirebaseAuth(client.auth, client.stagingAuth, identityProviders),
+    backend: createFirebaseBackend(client, functionsUrl),
   };
 }

@@ -84,4 +84,18 @@ export const scenes: Scene[] = [
       await capture('account-deleted');
     },
   },
+  {
+    name: 'account-signed-out',
+    async run(page, capture) {
+      await loadSampleEvents(page);
+      for (const reason of ['accountDeleted', 'signInRevoked']) {
+        await page.evaluate(
+          (signOutReason) =>
+            yonday.stores.records.getState().commit(() => ({ deviceValues: { signOutReason } })),
+          reason,
+        );
+        await capture(`account-signed-out-${reason}`);
+      }
+    },
+  },
 ];

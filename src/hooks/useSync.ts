@@ -3,12 +3,13 @@ import { useStore } from 'zustand';
 
 import { type Conflict, listConflicts } from '../domain/sync/conflicts';
 import { MINUTE_MS } from '../domain/time/localTime';
+import type { SyncFailure } from '../stores/sync/syncStatus';
 import type { SyncState } from '../stores/syncStore';
 import { useRecords } from './useRecords';
 import { useDevice, useSettings, useStores } from './useStores';
 import { useTick } from './useTick';
 
-export type SyncObstacle = 'offline' | 'unreachable' | 'signInExpired';
+export type SyncObstacle = 'offline' | Exclude<SyncFailure, 'unexpected'>;
 
 export function useSync<Value>(select: (sync: SyncState) => Value): Value {
   return useStore(useStores().sync, select);
@@ -20,11 +21,11 @@ export function useSyncedUid(): string | null {
   return useSettings(({ syncOn }) => syncOn) ? uid : null;
 }
 
-/** Why pending edits cannot be sent now; null if they can, or if this device does not sync. */
-export function useSyncObstacle(): SyncObstacle | null {
+/** Why records, or photos, cannot sync now; null if they can, or if this device does not sync. */
+export function useSyncObstacle(subject: 'records' | 'photos' = 'records'): SyncObstacle | null {
   const uid = useSyncedUid();
   const isOnline = useDevice((device) => device.isOnline);
-  const failure = useSync((sync) => sync.failure);
+  const failure = useSync((sync) => (subject === 'records' ? sync.failure : sync.photoFailure));
   if (uid === null) return null;
   if (!isOnline) return 'offline';
   return failure === 'unexpected' ? 'unreachable' : failure;

@@ -1,8 +1,9 @@
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { OTHER_USER, signInTestUser, TEST_USER } from '../../tests/support/fakeCloud';
-import { createTestServices } from '../../tests/support/testServices';
+import { createTestServices, TEST_NOW } from '../../tests/support/testServices';
 import { addEvent, openStores } from '../../tests/support/testStores';
 import { BackendError } from '../services/backend/Backend';
+import { signOutReason } from './accountStore';
 import { syncCheckpoint } from './sync/checkpointValue';
 
 const KEEP = { shouldKeepEvents: true };
@@ -100,6 +101,36 @@ describe('signing out', () => {
   });
 });
 
+describe('the reason for a sign-out', () => {
+  async function setUpSynced() {
+    const setup = await setUpSignedIn();
+    await setup.stores.settings.getState().update({ lastSyncAt: TEST_NOW });
+    return setup;
+  }
+
+  async function readReasonAfterRestart({ services }) {
+    const { account, records } = await openStores(services);
+    await account.getState().refresh();
+    return signOutReason.read(records.getState());
+  }
+
+  test('is recorded if Firebase ended the login while the app was closed', async () => {
+    const { stores } = await setUpSynced();
+
+    stores.services.auth.setUser(null);
+
+    expect(await readReasonAfterRestart(stores)).toBe('signInRevoked');
+  });
+
+  test('is not recorded if the user signed out', async () => {
+    const { stores, account } = await setUpSynced();
+
+    await account.signOut(KEEP);
+
+    expect(await readReasonAfterRestart(stores)).toBeNull();
+  });
+});
+
 describe('a different account', () => {
   test('does not become the owner of a kept event by editing it', async () => {
     const { stores, eventId, account } = await setUpSecondAccount();
@@ -152,6 +183,15 @@ describe('deleting the account', () => {
     expect(getEvent(stores, eventId)).toBeUndefined();
   });
 
+  test('has released the events by the time that the login is removed', async () => {
+    const { stores, eventId, account } = await setUpSignedIn();
+    stores.services.auth.signOut = () => Promise.reject(new Error('The process ended'));
+
+    await expect(account.deleteAccount(CONFIRMATION, KEEP)).rejects.toThrow('The process ended');
+
+    expect(getEvent(stores, eventId).ownerId).toBeNull();
+  });
+
   test('calls no function if the password is wrong', async () => {
     const { stores, account } = await setUpSignedIn();
 
@@ -196,6 +236,15 @@ describe('deleting the account', () => {
 
       expect(reauthenticate).not.toHaveBeenCalled();
       expect(stores.account.getState().user).toBeNull();
+    });
+
+    test('still wipes local events if a sync has found the account deleted', async () => {
+      const { stores, eventId, account } = await setUpFailedDeletion();
+      await account.handleRemoteDeletion(TEST_USER.uid);
+
+      await account.deleteAccount(CONFIRMATION, REMOVE);
+
+      expect(getEvent(stores, eventId)).toBeUndefined();
     });
 
     test('signs in again if the server requires it', async () => {

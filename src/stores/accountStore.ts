@@ -24,6 +24,13 @@ export const foreignEventsKeptBy = defineDeviceValue(
   null,
 );
 
+/** Why a session ended that the user did not end on this device; null once they have been told. */
+export const signOutReason = defineDeviceValue(
+  'signOutReason',
+  z.enum(['accountDeleted', 'signInRevoked']).nullable(),
+  null,
+);
+
 interface LocalDataChoice {
   /** Whether the account's records stay on this device. */
   shouldKeepEvents: boolean;
@@ -40,6 +47,8 @@ interface AccountState {
   signOut(choice: LocalDataChoice): Promise<void>;
   /** Rejects with an AuthError or a BackendError, and can then be called again. */
   deleteAccount(confirmation: SignInRequest, choice: LocalDataChoice): Promise<void>;
+  /** Signs out of an account that another device has deleted. Its records stay, with no owner. */
+  handleRemoteDeletion(uid: string): Promise<void>;
   /** Settles the events that other accounts left on this device. */
   resolveForeignEvents(choice: LocalDataChoice): Promise<void>;
   start(): () => void;
@@ -71,6 +80,15 @@ export function createAccountStore(stores: CoreStores): AccountStore {
       .catch((error) => diagnostics.getState().logError('account.removePhotos', error));
   }
 
+  const releaseRecords = (uid: string) => changeOwnership((data) => planRelease(data, uid));
+
+  /** `endSession` clears `lastSyncAt`, so it outlasts only a login that Firebase has ended. */
+  async function recordRevokedSignIn() {
+    if (settings.getState().lastSyncAt === null) return;
+    await signOutReason.update(records, (reason) => reason ?? 'signInRevoked');
+    await settings.getState().update({ lastSyncAt: null });
+  }
+
   /** Resolves to false if the server needs a new sign-in first. */
   async function repeatDeletion(): Promise<boolean> {
     try {
@@ -91,12 +109,22 @@ export function createAccountStore(stores: CoreStores): AccountStore {
   }
 
   return createStore<AccountState>((set, get) => {
-    function endSession() {
+    async function endSession() {
+      await auth.signOut();
+      records.getState().setOwnerId(null);
+      set({ user: null });
+      await settings.getState().update({ lastSyncAt: null });
+    }
+
+    /**
+     * The login goes last. If the process ends before that, the next sync finds the account deleted,
+     * so no record is left with an owner that can never sign in again.
+     */
+    function endDeletedSession(settleRecords: () => Promise<void>) {
       return enqueue(async () => {
-        await auth.signOut();
         records.getState().setOwnerId(null);
-        set({ user: null });
-        await settings.getState().update({ lastSyncAt: null });
+        await settleRecords();
+        await endSession();
       });
     }
 
@@ -115,18 +143,16 @@ export function createAccountStore(stores: CoreStores): AccountStore {
           const user = await auth.getUser();
           if (get().isLoaded && user?.uid === get().user?.uid) return;
           records.getState().setOwnerId(user?.uid ?? null);
-          // If this write fails, the next launch adopts the records.
-          if (user) {
-            await changeOwnership((data) => planAdoption(data, user.uid)).catch((error) =>
-              diagnostics.getState().logError('account.adopt', error),
-            );
-          }
+          // If this write fails, the next launch repeats it.
+          await (
+            user ? changeOwnership((data) => planAdoption(data, user.uid)) : recordRevokedSignIn()
+          ).catch((error) => diagnostics.getState().logError('account.changeUser', error));
           set({ user, isLoaded: true });
         }),
 
       async signOut({ shouldKeepEvents }) {
         const uid = get().user?.uid;
-        await endSession();
+        await enqueue(endSession);
         if (!uid || shouldKeepEvents) return;
         await removeRecords((ownerId) => ownerId === uid);
       },
@@ -134,10 +160,18 @@ export function createAccountStore(stores: CoreStores): AccountStore {
       async deleteAccount(confirmation, { shouldKeepEvents }) {
         const uid = requireUid();
         await deleteCloudAccount(uid, confirmation);
-        await endSession();
-        await (shouldKeepEvents
-          ? changeOwnership((data) => planRelease(data, uid))
-          : removeRecords((ownerId) => ownerId === uid));
+        await endDeletedSession(() =>
+          shouldKeepEvents ? releaseRecords(uid) : removeRecords((ownerId) => ownerId === uid),
+        );
+      },
+
+      async handleRemoteDeletion(uid) {
+        // This device's own deletion must still apply the user's choice of what to keep.
+        if (uid !== get().user?.uid || uid === unconfirmedDeletionUid) return;
+        await endDeletedSession(async () => {
+          await releaseRecords(uid);
+          await signOutReason.update(records, () => 'accountDeleted');
+        });
       },
 
       async resolveForeignEvents({ shouldKeepEvents }) {

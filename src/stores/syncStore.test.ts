@@ -6,6 +6,7 @@ import {
   EVENT_ID,
   openPhone,
   openSyncedPhones,
+  refuseDeletedAccount,
 } from '../../tests/support/sync/syncedPhones';
 import { createSyncServer } from '../../tests/support/sync/syncServer';
 import { addEvent, launchStores } from '../../tests/support/testStores';
@@ -71,6 +72,31 @@ describe('requests', () => {
     await advanceTime(60_000);
 
     expect(phone.takeCalls()).toEqual(['pushChanges']);
+  });
+
+  test('a reconnect with an edit costs one push if no other device has written', async () => {
+    const { phone } = await launchSyncedPhone();
+    phone.setOnline(false);
+    await phone.rename('Edited');
+
+    phone.setOnline(true);
+    await advanceTime(60_000);
+
+    expect(phone.takeCalls()).toEqual(['pushChanges']);
+  });
+
+  test('a failure just after a reconnect is retried within a second', async () => {
+    const { phone } = await launchSyncedPhone();
+    phone.services.backend.handlers.pushChanges = dropResponse;
+    await phone.rename('Edited');
+    await advanceTime(600_000);
+    phone.setOnline(false);
+    phone.takeCalls();
+
+    phone.setOnline(true);
+    await advanceTime(1000);
+
+    expect(phone.takeCalls()).toEqual(['pushChanges', 'pushChanges']);
   });
 
   test('none is made while sync is off', async () => {
@@ -176,6 +202,38 @@ describe('a rejected record', () => {
     await advanceTime();
 
     expect(phone.getStatus()).toMatchObject({ pendingCount: 0, rejectedEdits: {} });
+  });
+});
+
+describe('after another device has deleted the account', () => {
+  async function launchPhoneOfDeletedAccount() {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    const { phone, account } = await launchSyncedPhone();
+    const { backend } = phone.services;
+    backend.emitRevision(account.counters.revision);
+    Object.assign(backend.handlers, {
+      pushChanges: refuseDeletedAccount,
+      pullChanges: refuseDeletedAccount,
+    });
+    return phone;
+  }
+
+  test('the removal of its revision signs this device out', async () => {
+    const phone = await launchPhoneOfDeletedAccount();
+
+    phone.services.backend.emitRevision(0);
+    await advanceTime();
+
+    expect(await phone.services.auth.getUser()).toBeNull();
+  });
+
+  test('a pending edit stays, with no owner and no revision', async () => {
+    const phone = await launchPhoneOfDeletedAccount();
+
+    await phone.rename('Edited');
+    await advanceTime();
+
+    expect(phone.getEvent()).toMatchObject({ title: 'Edited', ownerId: null, revision: 0 });
   });
 });
 

@@ -36,6 +36,17 @@ export function createSyncStore(
       if (!deepEqual({ ...get(), ...changes }, get())) set(changes);
     }
 
+    function openAccountSync(uid: string): AccountSync {
+      return createAccountSync(stores, {
+        uid,
+        pendingQueue,
+        canRetry: () => isStarted && device.getState().isForeground,
+        onAccountDeleted: () => account.getState().handleRemoteDeletion(uid),
+        getStatus: get,
+        setStatus,
+      });
+    }
+
     /** Replaces `accountSync` if the signed-in account has changed. */
     function getAccountSync(): AccountSync | null {
       const uid = account.getState().user?.uid;
@@ -43,10 +54,7 @@ export function createSyncStore(
 
       accountSync?.close();
       setStatus(IDLE_STATUS);
-      const canRetry = () => isStarted && device.getState().isForeground;
-      accountSync = uid
-        ? createAccountSync(stores, { uid, pendingQueue, canRetry, getStatus: get, setStatus })
-        : null;
+      accountSync = uid ? openAccountSync(uid) : null;
       accountSync?.updateCounts();
       return accountSync;
     }
@@ -63,10 +71,13 @@ export function createSyncStore(
       revisionListener = null;
       if (!current || !uid) return current?.cancelRetries();
       void current.pull();
+      let previousRevision = 0;
       revisionListener = {
         uid,
         unsubscribe: services.backend.subscribeToRevision(uid, (revision) => {
-          void current.pull(revision);
+          // The revision decreases if the account is deleted, or the server restored from a backup.
+          void (revision < previousRevision ? current.pull() : current.pull(revision));
+          previousRevision = revision;
         }),
       };
       pushRegistration ??= services.push

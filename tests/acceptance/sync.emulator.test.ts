@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { TEST_PASSWORD } from '../../dev/testLogins';
 import { createEmulatorPhonePair, waitForState } from '../support/sync/emulatorSync';
 import { createPhoneDriver, EVENT_ID } from '../support/sync/syncedPhones';
 import { addEvent, launchStores } from '../support/testStores';
@@ -64,4 +65,16 @@ test('a photo appears on the second device', async () => {
   await waitForState(second.stores.photos, ({ writeCounts }) => path in writeCounts);
 
   expect(await second.stores.photos.getState().read(path)).toEqual(bytes);
+});
+
+test('deleting the account on one device signs the other out and leaves it the events', async () => {
+  const [first, second] = await launchPhones();
+  const { user, deleteAccount } = first.stores.account.getState();
+  const confirmation = { provider: 'password', email: user.email, password: TEST_PASSWORD };
+
+  await deleteAccount(confirmation, { shouldKeepEvents: false });
+  await waitForState(second.stores.account, (account) => account.user === null);
+
+  expect(first.getEvent()).toBeUndefined();
+  expect(second.getEvent()).toMatchObject({ title: 'Trip', ownerId: null });
 });

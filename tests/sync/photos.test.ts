@@ -1,6 +1,7 @@
 import { BackendError } from '../../src/services/backend/Backend';
 import { syncCheckpoint } from '../../src/stores/sync/checkpointValue';
 import { EVENT_ID, openPhone, openSyncedPhones, syncInOrder } from '../support/sync/syncedPhones';
+import { addEvent } from '../support/testStores';
 
 const PHOTO_BYTES = new Uint8Array([1, 2, 3]);
 
@@ -74,9 +75,38 @@ test('a photo that no record refers to is removed from the MediaStore', async ()
 
 test('a photo past the quota stays queued and is reported', async () => {
   const { first, mediaStore } = await openPhonesWithPhoto();
-  mediaStore.put = () => Promise.reject(new BackendError('resource-exhausted', 'Quota reached'));
+  mediaStore.put = () =>
+    Promise.reject(
+      new BackendError('resource-exhausted', 'Quota reached', { reason: 'photoQuota' }),
+    );
 
   await syncWithPhotos(first);
 
   expect(first.getStatus()).toMatchObject({ queuedPhotoCount: 1, isPhotoQuotaReached: true });
+});
+
+test('an overloaded server is not reported as a full quota', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const { first, mediaStore } = await openPhonesWithPhoto();
+  mediaStore.put = () => Promise.reject(new BackendError('resource-exhausted', 'HTTP status 429'));
+
+  await syncWithPhotos(first);
+
+  expect(first.getStatus()).toMatchObject({
+    isPhotoQuotaReached: false,
+    photoFailure: 'unexpected',
+  });
+});
+
+test('an unreachable server is not asked for the remaining photos', async () => {
+  const { first, mediaStore, path } = await openPhonesWithPhoto();
+  await addEvent(first.stores, {
+    backgroundUrl: await first.stores.photos.getState().add(PHOTO_BYTES),
+  });
+  mediaStore.put = jest.fn().mockRejectedValue(new BackendError('deadline-exceeded', 'Timeout'));
+
+  await syncWithPhotos(first);
+
+  expect(mediaStore.put).toHaveBeenCalled();
+  expect(mediaStore.put.mock.calls.filter(([sentPath]) => sentPath !== path)).toEqual([]);
 });

@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createLosingEdit } from '../../dev/sampleConflict';
-import { advanceTime, press, renderApp } from '../support/renderApp';
+import { advanceTime, applyChange, press, renderApp } from '../support/renderApp';
 import {
   createConnectedServices,
   createPhoneDriver,
   EVENT_ID,
+  exceedDeadline,
   openSyncedPhones,
   syncInOrder,
 } from '../support/sync/syncedPhones';
@@ -57,6 +58,30 @@ describe('an offline edit', () => {
     await navigate('Settings');
 
     expect(screen.getByText('1 change')).toBeTruthy();
+  });
+});
+
+describe('a timeout', () => {
+  test('of an edit is explained on Home', async () => {
+    const { phone } = await renderSyncedApp();
+    phone.services.backend.handlers.pushChanges = exceedDeadline;
+
+    await applyChange(() => phone.rename('Lisbon'));
+
+    expect(screen.getByText(/saved here, and we’ll keep trying/)).toBeTruthy();
+  });
+
+  test('of a photo is explained in Settings', async () => {
+    const { phone, stores, navigate } = await renderSyncedApp();
+    phone.services.mediaStore.put = exceedDeadline;
+    await navigate('Settings');
+
+    await applyChange(async () => {
+      const backgroundUrl = await stores.photos.getState().add(new Uint8Array([1]));
+      await phone.save({ type: 'event', id: EVENT_ID, content: { backgroundUrl } });
+    });
+
+    expect(screen.getByText(/saved here, and we’ll keep trying/)).toBeTruthy();
   });
 });
 

@@ -9,9 +9,11 @@ import { useUser } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useRecords';
 import { useLocale, useStores } from '../../hooks/useStores';
-import { foreignEventsKeptBy } from '../../stores/accountStore';
+import { foreignEventsKeptBy, signOutReason } from '../../stores/accountStore';
 import { Dialog } from '../common/Dialog';
+import { SignedOutDialog } from './SignedOutDialog';
 
+/** Asks a newly signed-in account what to do with the events that other accounts left behind. */
 function ForeignEventsDialog({ uid, eventCount }: { uid: string; eventCount: number }) {
   const { account } = useStores();
   const { t } = useLocale();
@@ -40,14 +42,16 @@ function ForeignEventsDialog({ uid, eventCount }: { uid: string; eventCount: num
   );
 }
 
-/** Asks a newly signed-in account what to do with the events that other accounts left behind. */
+/** The dialogs that follow a change of account, on whichever screen is open. */
 export function AccountPrompts() {
   const uid = useUser()?.uid;
   const isAnswered = useRecords(foreignEventsKeptBy.read) === uid;
+  const reason = useRecords(signOutReason.read);
   const events = useRecords(({ active }) => active.event);
   const eventCount = useMemo(
     () => (uid && !isAnswered ? countOwnedEvents(events, createForeignOwnerFilter(uid)) : 0),
     [events, uid, isAnswered],
   );
-  return uid && eventCount > 0 ? <ForeignEventsDialog uid={uid} eventCount={eventCount} /> : null;
+  if (!uid) return reason && <SignedOutDialog isAccountDeleted={reason === 'accountDeleted'} />;
+  return eventCount > 0 ? <ForeignEventsDialog uid={uid} eventCount={eventCount} /> : null;
 }

@@ -24,10 +24,12 @@ export function SignInProgress({ onCancel }: { onCancel(): void }) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingVertical: spacing.sm,
     paddingEnd: 0,
     boxShadow: shadows.card,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

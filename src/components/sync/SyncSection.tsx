@@ -82,7 +82,8 @@ export function SyncSection() {
   const isSignedIn = useStore(useStores().account, ({ user }) => user !== null);
   const isOn = useSettings(({ syncOn }) => syncOn) && isSignedIn;
   const status = useSync((sync) => sync);
-  const obstacle = useSyncObstacle();
+  const recordObstacle = useSyncObstacle();
+  const photoObstacle = useSyncObstacle('photos');
   const offDescription = t(isSignedIn ? 'sync.off' : 'sync.signedOut');
 
   return (
@@ -104,7 +105,7 @@ export function SyncSection() {
         {isOn && <SyncNowRow />}
       </Section>
       {isOn &&
-        listNotices(status, obstacle).map((notice) => (
+        listNotices(status, recordObstacle ?? photoObstacle).map((notice) => (
           <SyncNoticeBanner key={notice} notice={notice} />
         ))}
     </>

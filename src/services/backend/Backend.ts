@@ -23,6 +23,12 @@ export class BackendError extends Error {
   }
 }
 
+/** True if a function refused the request with this `details.reason`. */
+export function hasRefusalReason(error: unknown, reason: 'accountDeleted' | 'photoQuota'): boolean {
+  const details = error instanceof BackendError ? error.details : undefined;
+  return (details as { reason?: unknown } | undefined)?.reason === reason;
+}
+
 export interface Backend {
   /** Calls a Cloud Function with the signed-in user's ID token. Rejects with a BackendError. */
   call(functionName: string, request: unknown): Promise<unknown>;

@@ -25,6 +25,7 @@ interface AccountSyncOptions extends StatusAccess {
   uid: string;
   pendingQueue: PendingQueue;
   canRetry(): boolean;
+  onAccountDeleted(): Promise<void>;
 }
 
 export function createAccountSync(stores: CoreStores, options: AccountSyncOptions): AccountSync {
@@ -57,11 +58,23 @@ export function createAccountSync(stores: CoreStores, options: AccountSyncOption
     });
   }
 
+  async function reportFailure(field: 'failure' | 'photoFailure', error: unknown) {
+    const failure = toSyncFailure(error);
+    if (failure !== 'unreachable') logError(`sync.${field}`, error);
+    if (failure === 'accountDeleted') {
+      await options.onAccountDeleted().catch((cause) => logError('sync.signOut', cause));
+    }
+    setStatus({ [field]: failure });
+  }
+
   // Photos have a task of their own, so that a slow upload never delays an edit.
   const photoTransfer = createPhotoTransfer(stores, { session, getStatus, setStatus });
   const photoTask = createRetryingTask({
-    run: () => photoTransfer.run().finally(updateCounts),
-    onError: (error) => logError('sync.photos', error),
+    async run() {
+      await photoTransfer.run().finally(updateCounts);
+      setStatus({ photoFailure: null });
+    },
+    onError: (error) => reportFailure('photoFailure', error),
     shouldRetry,
   });
 
@@ -77,11 +90,7 @@ export function createAccountSync(stores: CoreStores, options: AccountSyncOption
       await recordTransfer.run().finally(updateCounts);
       if (session.canSend()) void photoTask.request();
     },
-    onError(error) {
-      const failure = toSyncFailure(error);
-      setStatus({ failure });
-      if (failure !== 'unreachable') logError('sync.records', error);
-    },
+    onError: (error) => reportFailure('failure', error),
     shouldRetry,
   });
 

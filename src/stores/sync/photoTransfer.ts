@@ -1,10 +1,11 @@
 import { listAllRecords } from '../../domain/records/recordTables';
 import { getPhotoPaths, type StoredRecord } from '../../domain/records/recordTypes';
 import type { Checkpoint } from '../../domain/sync/checkpoint';
-import { BackendError } from '../../services/backend/Backend';
+import { listPendingRecords } from '../../domain/sync/localState';
+import { hasRefusalReason } from '../../services/backend/Backend';
 import type { CoreStores } from '../Stores';
 import type { SyncSession } from './syncSession';
-import type { StatusAccess } from './syncStatus';
+import { isRejected, type StatusAccess, toSyncFailure } from './syncStatus';
 
 export interface PhotoTransfer {
   /** Makes the next run ask again for the photos that the MediaStore did not have. */
@@ -27,6 +28,13 @@ export function createPhotoTransfer(
   }
 
   const listReferencedPaths = () => new Set(listOwnRecords().flatMap(getPhotoPaths));
+
+  /** The server keeps a photo that its copy of a record refers to, so removals follow the push. */
+  function listRemovablePaths(referencedPaths: Set<string>): string[] {
+    const pendingRecords = listPendingRecords(session.getLocalState().collection, session.uid);
+    if (pendingRecords.some((record) => !isRejected(getStatus(), record))) return [];
+    return Object.keys(getPhotoStates()).filter((path) => !referencedPaths.has(path));
+  }
 
   /** A reset of the checkpoint drops the queue, so a synced record's unknown photo is sent again. */
   async function queueUntrackedPhotos(localPaths: Set<string>) {
@@ -71,16 +79,23 @@ export function createPhotoTransfer(
       if (bytes && session.canSend()) await mediaStore.put(path, bytes);
       if (session.canSend()) await setPhotoState(path, bytes ? 'stored' : null);
     } catch (error) {
-      if (!(error instanceof BackendError && error.code === 'resource-exhausted')) throw error;
+      if (!hasRefusalReason(error, 'photoQuota')) throw error;
       setStatus({ isPhotoQuotaReached: true });
     }
   }
 
-  /** One photo's failure does not block the others. The first error is thrown at the end. */
+  /**
+   * One photo's failure does not block the others, and the first error is thrown at the end. An
+   * unreachable server ends the run, because each further request would wait for its own timeout.
+   */
   async function runTransfers(transfers: (() => Promise<void>)[]) {
     const errors: unknown[] = [];
     for (const transfer of transfers) {
-      if (session.canSend()) await transfer().catch((error) => errors.push(error));
+      if (!session.canSend()) break;
+      await transfer().catch((error) => {
+        if (toSyncFailure(error) === 'unreachable') throw error;
+        errors.push(error);
+      });
     }
     if (errors.length > 0) throw errors[0];
   }
@@ -91,10 +106,10 @@ export function createPhotoTransfer(
     },
     async run() {
       const referencedPaths = listReferencedPaths();
+      const removals = listRemovablePaths(referencedPaths);
       const localPaths = new Set(referencedPaths.size > 0 ? await photoDirectory.list() : []);
       await queueUntrackedPhotos(localPaths);
       const states = getPhotoStates();
-      const removals = Object.keys(states).filter((path) => !referencedPaths.has(path));
       const downloads = [...referencedPaths].filter(
         (path) => !localPaths.has(path) && !unavailablePaths.has(path),
       );

@@ -18,6 +18,8 @@ import type { PendingQueue } from './pendingQueue';
 import type { SyncSession } from './syncSession';
 import { isRejected, type StatusAccess } from './syncStatus';
 
+const NO_REQUESTED_REVISION = -1;
+
 export interface RecordTransfer {
   /** Makes the next run pull: always, or only if the cursor is then behind `revision`. */
   requestPull(revision?: number): void;
@@ -44,6 +46,21 @@ export function createRecordTransfer(
     requestedRevision = Math.max(requestedRevision, revision);
   };
 
+  /**
+   * For a request whose response reports the latest revision, and so answers the pulls requested
+   * before it. A revision that is reported during the request still causes a pull.
+   */
+  async function consumePullRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+    const consumedRevision = requestedRevision;
+    requestedRevision = NO_REQUESTED_REVISION;
+    try {
+      return await sendRequest();
+    } catch (error) {
+      requestPull(consumedRevision);
+      throw error;
+    }
+  }
+
   /** The app may have been updated since a pull skipped records that it could not read. */
   async function restartCursorIfStale() {
     if (getCheckpoint().hasUnreadableRecords) {
@@ -59,18 +76,23 @@ export function createRecordTransfer(
 
   /** Resolves to the number of records sent. */
   async function pushBatch(sendableRecords: StoredRecord[]): Promise<number> {
-    const { deviceId } = getCheckpoint();
+    const { deviceId, cursor } = getCheckpoint();
     const changes = buildChanges(sendableRecords, getCheckpoint());
     await session.updateCheckpoint((checkpoint) => markSent(checkpoint, changes));
     if (!session.canSend()) return 0;
 
     const request: PushRequest = { expectedUid: uid, deviceId, changes };
-    const response = pushResponseSchema.parse(await services.backend.call('pushChanges', request));
-    await session.commit((state) => applyPushResponse(state, changes, response));
-    requestPull(response.revision);
+    const outcomes = await consumePullRequest(async () => {
+      const response = pushResponseSchema.parse(
+        await services.backend.call('pushChanges', request),
+      );
+      await session.commit((state) => applyPushResponse(state, changes, response));
+      if (response.previousRevision !== cursor.revision) requestPull();
+      return response.outcomes;
+    });
 
     const rejectedEdits = changes.flatMap(({ type, id, mutationId, content }, index) => {
-      const outcome = response.outcomes[index];
+      const outcome = outcomes[index];
       if (outcome?.status !== 'rejected') return [];
       const eventId = String(content.eventId ?? id);
       return [[formatKey({ type, id }), { mutationId, eventId, reason: outcome.reason }] as const];
@@ -85,24 +107,17 @@ export function createRecordTransfer(
 
   async function pullPage() {
     const request: PullRequest = { expectedUid: uid, cursor: getCheckpoint().cursor };
-    // Reset first, so that a revision reported during the request causes another pull.
-    requestedRevision = -1;
-    try {
-      const page = pullResponseSchema.parse(await services.backend.call('pullChanges', request));
-      await session.commit((state) =>
-        // The checkpoint is reset when the user removes records, which makes this page obsolete.
-        deepEqual(state.checkpoint.cursor, request.cursor)
-          ? applyPullResponse(state, page)
-          : { checkpoint: state.checkpoint },
-      );
-      if (isLastPage(page)) return onPulled();
-      requestPull();
-      const fraction = page.cursor.revision / page.latestRevision;
-      setStatus({ progress: { direction: 'restore', fraction } });
-    } catch (error) {
-      requestPull();
-      throw error;
-    }
+    const page = pullResponseSchema.parse(await services.backend.call('pullChanges', request));
+    await session.commit((state) =>
+      // The checkpoint is reset when the user removes records, which makes this page obsolete.
+      deepEqual(state.checkpoint.cursor, request.cursor)
+        ? applyPullResponse(state, page)
+        : { checkpoint: state.checkpoint },
+    );
+    if (isLastPage(page)) return onPulled();
+    requestPull();
+    const fraction = page.cursor.revision / page.latestRevision;
+    setStatus({ progress: { direction: 'restore', fraction } });
   }
 
   async function run() {
@@ -116,7 +131,7 @@ export function createRecordTransfer(
 
       setStatus({ isSyncing: true });
       if (sendableRecords.length === 0) {
-        await pullPage();
+        await consumePullRequest(pullPage);
         continue;
       }
       const totalCount = sentCount + sendableRecords.length;

@@ -6,12 +6,13 @@ const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 export interface RetryingTask {
   /** Resolves after a run that began after this call. Never rejects. */
   request(): Promise<void>;
+  /** Also resets the backoff, so that a failure just after a reconnect is retried promptly. */
   cancelRetry(): void;
 }
 
 interface RetryingTaskOptions {
   run(): Promise<void>;
-  onError(error: unknown): void;
+  onError(error: unknown): Promise<void>;
   shouldRetry(): boolean;
 }
 
@@ -28,16 +29,19 @@ export function createRetryingTask(options: RetryingTaskOptions): RetryingTask {
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const cancelRetry = () => clearTimeout(retryTimer);
+  function cancelRetry() {
+    clearTimeout(retryTimer);
+    failureCount = 0;
+  }
 
   async function runOnce() {
     isRunQueued = false;
-    cancelRetry();
+    clearTimeout(retryTimer);
     try {
       await options.run();
       failureCount = 0;
     } catch (error) {
-      options.onError(error);
+      await options.onError(error);
       failureCount += 1;
       if (options.shouldRetry()) retryTimer = setTimeout(request, getRetryDelayMs(failureCount));
     }

@@ -1,8 +1,10 @@
 import type { StoredRecord } from '../../domain/records/recordTypes';
 import { formatKey, type Rejection } from '../../domain/sync/protocol';
-import { BackendError } from '../../services/backend/Backend';
+import { BackendError, hasRefusalReason } from '../../services/backend/Backend';
+import { isStorageFull } from '../../services/database/storageErrors';
 
-export type SyncFailure = 'unreachable' | 'signInExpired' | 'unexpected';
+export type SyncFailure =
+  'unreachable' | 'signInExpired' | 'accountDeleted' | 'storageFull' | 'unexpected';
 
 export interface SyncProgress {
   direction: 'backup' | 'restore';
@@ -20,8 +22,10 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Null unless the transfer needs several requests. */
   progress: SyncProgress | null;
-  /** Why the latest attempt failed; null after a success. */
+  /** Why the latest transfer of records failed; null after a success. */
   failure: SyncFailure | null;
+  /** Why the latest transfer of photos failed; null after a success. */
+  photoFailure: SyncFailure | null;
   /** The account's records that are not on the server, the rejected ones included. */
   pendingCount: number;
   /** By record key. They are sent again after an edit, a launch or `retry`. */
@@ -35,6 +39,7 @@ export const IDLE_STATUS: SyncStatus = {
   isSyncing: false,
   progress: null,
   failure: null,
+  photoFailure: null,
   pendingCount: 0,
   rejectedEdits: {},
   queuedPhotoCount: 0,
@@ -54,6 +59,7 @@ export function isRejected({ rejectedEdits }: SyncStatus, record: StoredRecord):
 export function toSyncFailure(error: unknown): SyncFailure {
   const code = error instanceof BackendError ? error.code : null;
   if (code === 'unavailable' || code === 'deadline-exceeded') return 'unreachable';
-  if (code === 'unauthenticated' || code === 'permission-denied') return 'signInExpired';
-  return 'unexpected';
+  if (code === 'unauthenticated') return 'signInExpired';
+  if (hasRefusalReason(error, 'accountDeleted')) return 'accountDeleted';
+  return isStorageFull(error) ? 'storageFull' : 'unexpected';
 }

@@ -60,6 +60,16 @@ export function dropResponse() {
   throw new BackendError('unavailable', 'The request got no response');
 }
 
+export function exceedDeadline() {
+  throw new BackendError('deadline-exceeded', 'The request timed out');
+}
+
+export function refuseDeletedAccount() {
+  throw new BackendError('permission-denied', 'The account has been deleted', {
+    reason: 'accountDeleted',
+  });
+}
+
 /** A signed-in phone that syncs only when told to. */
 export async function openPhone(services) {
   const stores = await openStores(services);

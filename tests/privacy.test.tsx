@@ -208,6 +208,15 @@ describe('report', () => {
     expect(intake).not.toHaveBeenCalled();
   });
 
+  test('an error follows a change of language', async () => {
+    const { stores } = await writeReport('Too short');
+    await press('Send report');
+
+    await applyChange(() => stores.settings.getState().update({ language: 'de' }));
+
+    expect(screen.getByText(/10 .*2\.000/)).toBeOnTheScreen();
+  });
+
   test('no diagnostics are sent by default', async () => {
     const { intake } = await writeReport();
     await press('An idea');

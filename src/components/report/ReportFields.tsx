@@ -20,11 +20,17 @@ function useReportField(control: Control<ReportForm>, name: keyof ReportForm, me
     control,
     name,
     rules: {
-      validate: (value) => reportFormSchema.shape[name].safeParse(value).success || message,
+      validate: (value) => reportFormSchema.shape[name].safeParse(value).success,
     },
   });
   const { ref, value, onChange, onBlur } = field;
-  return { ref, value, onChangeText: onChange, onBlur, error: fieldState.error?.message };
+  return {
+    ref,
+    value,
+    onChangeText: onChange,
+    onBlur,
+    error: fieldState.invalid ? message : undefined,
+  };
 }
 
 export function ReportFields({ control }: { control: Control<ReportForm> }) {

@@ -53,15 +53,17 @@ function CelebrationCard({ code }: { code: AchievementCode }) {
       <Touchable label={label} onPress={openBadges} style={styles.card}>
         <Illustration {...BADGE_LOOKS[code]} size={60} />
         <View style={styles.texts}>
-          <AppText variant="captionStrong" tone="accent">
+          <AppText variant="captionStrong" tone="onAccent">
             {t('badges.celebration')}
           </AppText>
-          <AppText variant="headline">{name}</AppText>
-          <AppText variant="caption" tone="textSecondary">
+          <AppText variant="headline" tone="onAccent">
+            {name}
+          </AppText>
+          <AppText variant="caption" tone="onAccent">
             {t(`badges.${code}.rule`)}
           </AppText>
         </View>
-        <Icon name="chevron-forward" size={17} tone="textSecondary" />
+        <Icon name="chevron-forward" size={17} tone="onAccent" />
       </Touchable>
       <Celebration />
     </Animated.View>
@@ -87,9 +89,7 @@ const useStyles = createStylesHook((palette) => ({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.sheet,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.surface,
+    backgroundColor: palette.accent,
     boxShadow: shadows.floating,
   },
   texts: { flex: 1 },

@@ -10,6 +10,13 @@ import { useLocale } from '../hooks/useStores';
 
 type LicensedPackage = (typeof licences.packages)[number];
 
+const ZERO_WIDTH_SPACE = '\u200b';
+
+/** Lets a long name wrap after its scope, and not inside a word. */
+function formatPackageName({ name }: LicensedPackage): string {
+  return name.replace('/', `/${ZERO_WIDTH_SPACE}`);
+}
+
 export function LicencesScreen() {
   const { t } = useLocale();
   const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null);
@@ -20,14 +27,14 @@ export function LicencesScreen() {
         {licences.packages.map((licensedPackage) => (
           <Row
             key={licensedPackage.name}
-            label={licensedPackage.name}
+            label={formatPackageName(licensedPackage)}
             description={licensedPackage.licence}
             onPress={() => setOpenPackage(licensedPackage)}
           />
         ))}
       </Section>
       {openPackage && (
-        <Sheet title={openPackage.name} onClose={() => setOpenPackage(null)}>
+        <Sheet title={formatPackageName(openPackage)} onClose={() => setOpenPackage(null)}>
           <AppText selectable variant="label" tone="textSecondary">
             {licences.texts[openPackage.textIndex]}
           </AppText>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import { EVENT_DEFAULTS, toKnownCategory } from '../../domain/records/event';
@@ -17,6 +17,9 @@ import { Surface } from '../common/Surface';
 import { CATEGORY_ICONS } from '../event/categoryIcons';
 import { EventBackground } from '../event/EventBackground';
 
+/** With larger text the title needs the width of the tile. */
+const MAX_TILE_FONT_SCALE = 1.5;
+
 interface SuggestionCardProps {
   suggestion: Suggestion;
   onAccept(): void;
@@ -28,6 +31,7 @@ export function SuggestionCard({ suggestion, onAccept, onDismiss }: SuggestionCa
   const { t } = locale;
   const deviceTimeZone = useDevice((device) => device.timeZone);
   const event = { ...EVENT_DEFAULTS, ...suggestion.event };
+  const hasTile = useWindowDimensions().fontScale <= MAX_TILE_FONT_SCALE;
   const look = useEventLook(event);
   const { occurrence } = useNextOccurrence(suggestion.event);
 
@@ -49,19 +53,21 @@ export function SuggestionCard({ suggestion, onAccept, onDismiss }: SuggestionCa
     >
       <Surface style={styles.card}>
         <View style={styles.row}>
-          <View aria-hidden style={styles.tile}>
-            <EventBackground look={look} layout="backdrop" />
-            {event.emoji ? (
-              <AppText maxFontSizeMultiplier={1} numberOfLines={1} style={styles.emoji}>
-                {event.emoji}
-              </AppText>
-            ) : (
-              <Icon
-                name={CATEGORY_ICONS[toKnownCategory(event.category)]}
-                color={look.theme.textColor}
-              />
-            )}
-          </View>
+          {hasTile && (
+            <View aria-hidden style={styles.tile}>
+              <EventBackground look={look} layout="backdrop" />
+              {event.emoji ? (
+                <AppText maxFontSizeMultiplier={1} numberOfLines={1} style={styles.emoji}>
+                  {event.emoji}
+                </AppText>
+              ) : (
+                <Icon
+                  name={CATEGORY_ICONS[toKnownCategory(event.category)]}
+                  color={look.theme.textColor}
+                />
+              )}
+            </View>
+          )}
           <View style={styles.texts}>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="label" tone="textSecondary">

@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { PermissionName, PermissionStatus } from '../../dev/fakeDevice';
 import { loadSampleEvents, navigate, press, scrollToEnd } from '../support/actions';
+import { setSubscription } from '../support/premium';
 import type { Scene } from '../support/Scene';
 
 /** Changes a permission in the system settings, and returns to the app. */
@@ -16,13 +17,6 @@ async function setPermission(page: Page, name: PermissionName, status: Permissio
     },
     { name, status },
   );
-}
-
-async function subscribe(page: Page) {
-  await page.evaluate(async () => {
-    yonday.services.billing.setStatus('active');
-    await yonday.stores.entitlement.getState().refresh();
-  });
 }
 
 async function addReminders(page: Page, eventId: string, offsets: number[]) {
@@ -72,7 +66,7 @@ export const scenes: Scene[] = [
       await page.getByRole('textbox').fill('400');
       await capture('reminders-custom-invalid');
       await press(page, 'Close');
-      await subscribe(page);
+      await setSubscription(page, 'active');
       await addReminders(page, 'sample-sailing', [10_080, 1440, 200 * 1440, 90]);
       await capture('reminders');
       await press(page, 'At the time');
@@ -87,7 +81,7 @@ export const scenes: Scene[] = [
     async run(page, capture) {
       await navigate(page, 'Sounds');
       await capture('sounds-locked');
-      await subscribe(page);
+      await setSubscription(page, 'active');
       await press(page, 'Marimba');
       await capture('sounds');
     },
@@ -97,7 +91,7 @@ export const scenes: Scene[] = [
     async run(page, capture) {
       await navigate(page, 'Suggestions');
       await capture('suggestions-locked');
-      await subscribe(page);
+      await setSubscription(page, 'active');
       await capture('suggestions-permission');
       await setPermission(page, 'calendar', 'denied');
       await capture('suggestions-denied');

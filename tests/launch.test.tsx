@@ -16,6 +16,7 @@ jest.mock('../src/i18n/locales/de.json', () => mockDeferredModule('de.json'));
 
 jest.mock('firebase/app', () => ({ initializeApp: jest.fn() }));
 jest.mock('firebase/auth', () => ({
+  AuthErrorCodes: {},
   initializeAuth: jest.fn(),
   getReactNativePersistence: jest.fn(),
 }));

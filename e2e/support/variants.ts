@@ -34,7 +34,11 @@ function scaleText(): void {
 }
 
 function setLanguage(page: Page, language: string): Promise<void> {
-  return page.evaluate((tag) => yonday.stores.settings.setState({ language: tag }), language);
+  // The share page is not the app, and has a scene of its own in Arabic.
+  return page.evaluate(
+    (tag) => globalThis.yonday?.stores.settings.setState({ language: tag }),
+    language,
+  );
 }
 
 /** Runs `task` with the page in a variant: light, dark, large (200% text) or a language tag. */

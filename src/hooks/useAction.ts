@@ -1,12 +1,9 @@
 import { useCallback, useRef, useState } from 'react';
 
 import type { TranslationKey } from '../i18n/translate';
+import { isStorageFull } from '../services/database/storageErrors';
 import { useBaseStores } from './useStores';
 import { useToast } from './useToast';
-
-function isStorageFull(error: unknown): boolean {
-  return /disk is full|SQLITE_FULL|ENOSPC|No space left|out of space/i.test(String(error));
-}
 
 /** Returns a function that logs a failure and tells the user what to do about it. */
 export function useReportError(): (error: unknown, messageKey?: TranslationKey) => void {

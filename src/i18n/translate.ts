@@ -22,7 +22,17 @@ export type TranslationValues = Record<string, string | number>;
 export type Translate = (key: TranslationKey, values?: TranslationValues) => string;
 
 const FIRST_STRONG_ISOLATE = '\u2068';
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+/** Keeps a Latin title intact inside a right-to-left sentence. */
+function isolateText(text: string): string {
+  // Text that contains an isolate was translated, and may have no letter outside its isolates.
+  const isolate = text.includes(FIRST_STRONG_ISOLATE)
+    ? RIGHT_TO_LEFT_ISOLATE
+    : FIRST_STRONG_ISOLATE;
+  return `${isolate}${text}${POP_DIRECTIONAL_ISOLATE}`;
+}
 
 function getPluralRule(language: Language) {
   return pluralRules[language === 'pt-PT' ? 'pt_PT' : (language.split('-')[0] as 'en')];
@@ -50,10 +60,7 @@ export function createTranslate(
 ): Translate {
   function formatValue(value: string | number): string {
     if (typeof value === 'number') return formatNumber(value);
-    // Isolation keeps a Latin title intact inside a right-to-left sentence.
-    return isRightToLeft(language)
-      ? `${FIRST_STRONG_ISOLATE}${value}${POP_DIRECTIONAL_ISOLATE}`
-      : value;
+    return isRightToLeft(language) ? isolateText(value) : value;
   }
 
   // One pass, so that a placeholder typed in a user's title stays text.

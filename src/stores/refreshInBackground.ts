@@ -17,6 +17,7 @@ export async function refreshInBackground(services: Services): Promise<void> {
     widgets: stores.widgets.getState().refresh,
     liveActivities: stores.liveActivities.getState().reconcile,
     shares: stores.shares.getState().synchronize,
+    reports: stores.reports.getState().sendQueued,
   };
   for (const [name, runStep] of Object.entries(steps)) {
     await runStep().catch((error) =>

@@ -26,10 +26,10 @@ export function ActionTile({ icon, label, isActive = false, onPress }: ActionTil
 const useStyles = createStylesHook((palette) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 56,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.group,
     backgroundColor: palette.surface,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useLocale } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme/tokens';
@@ -33,9 +34,10 @@ export function Row({
 }: RowProps) {
   const styles = useStyles();
   const { t } = useLocale();
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {icon && (
+      {icon && !isTextLarge && (
         <View style={[styles.iconTile, isDestructive && styles.destructiveTile]}>
           <Icon name={icon} size={18} tone={isDestructive ? 'danger' : 'accent'} />
         </View>
@@ -108,5 +110,5 @@ const useStyles = createStylesHook((palette) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 
@@ -12,9 +13,18 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, color, start, end }: ScreenHeaderProps) {
+  const startLayout = useLayoutSize();
+  const endLayout = useLayoutSize();
+  // Equal sides centre the title. A wide button takes only its own room, to leave the title some.
+  const sideWidth = Math.max(startLayout.size?.width ?? 0, endLayout.size?.width ?? 0);
+  const sideStyle = [styles.side, { minWidth: Math.min(sideWidth, 2 * sizes.touchTarget) }];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{start}</View>
+      <View style={sideStyle}>
+        <View onLayout={startLayout.onLayout} style={styles.buttons}>
+          {start}
+        </View>
+      </View>
       {title ? (
         <AppText
           role="heading"
@@ -28,7 +38,11 @@ export function ScreenHeader({ title, color, start, end }: ScreenHeaderProps) {
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, styles.endSide]}>{end}</View>
+      <View style={[sideStyle, styles.endSide]}>
+        <View onLayout={endLayout.onLayout} style={styles.buttons}>
+          {end}
+        </View>
+      </View>
     </View>
   );
 }
@@ -40,7 +54,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: spacing.sm,
   },
-  side: { flexDirection: 'row', flexGrow: 1, minWidth: 2 * sizes.touchTarget },
+  side: { flexDirection: 'row', flexGrow: 1 },
+  buttons: { flexDirection: 'row' },
   endSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import type { EventContent, EventSchedule } from '../../domain/records/event';
 import { DEFAULT_EVENT_DISPLAY, type UnitChoice } from '../../domain/records/eventDisplay';
 import { useProgress, useUnitSegment } from '../../hooks/useCounter';
 import { useEventLook } from '../../hooks/useEventLook';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useZeroCount } from '../../hooks/useZeroCount';
 import { withOpacity } from '../../theme/contrast';
 import type { EventLook } from '../../theme/eventLook';
@@ -51,6 +52,7 @@ export function EventCard({
   const eventLook = useEventLook(event);
   const look = previewLook ?? eventLook;
   const segment = useUnitSegment(schedule, unitChoice);
+  const isTextLarge = useIsTextLarge();
   const zeroCount = useZeroCount(segment);
   const progressHeight = event.startAt === null ? 0 : PROGRESS_ROW_HEIGHT;
 
@@ -62,7 +64,11 @@ export function EventCard({
       style={styles.shadow}
     >
       <View style={[styles.card, { minHeight: 142 + progressHeight }]}>
-        <EventBackground look={look} layout="card" bottomInset={progressHeight} />
+        <EventBackground
+          look={look}
+          layout={isTextLarge ? 'backdrop' : 'card'}
+          bottomInset={progressHeight}
+        />
         <CardHeader event={event} occurrence={segment.occurrence} look={look}>
           {renderMarks?.(look.theme.textColor)}
         </CardHeader>

@@ -80,7 +80,7 @@ export function DateTimeRow({
 
 const useStyles = createStylesHook((palette) => ({
   values: {
-    maxWidth: '60%',
+    maxWidth: '56%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

@@ -40,6 +40,7 @@ fun main(arguments: Array<String>) {
     fun readFixture(name: String) = File(arguments[0], name).readText()
     val cases = Gson().fromJson(readFixture("cases.json"), Cases::class.java)
     val snapshot = WidgetSnapshot.decode(readFixture("snapshot.json"))!!
+    val free = WidgetSnapshot.decode(readFixture("free-snapshot.json"))!!
     val activity = LiveActivityContent.decode(readFixture("activity.json"))
     val zeroMs = cases.nowMs + 2 * HOUR_MS
 
@@ -63,13 +64,20 @@ fun main(arguments: Array<String>) {
     }
 
     runTest("lists each configured event once") {
-        expectEqual(snapshot.listRotation(snapshot.widgets[1], 0).map { it.id }, cases.rotationIds)
+        expectEqual(snapshot.listRotation(snapshot.widgets[1], null).map { it.id }, cases.rotationIds)
     }
 
     runTest("steps past locked widgets and back to the selected one") {
-        val free = WidgetSnapshot.decode(readFixture("free-snapshot.json"))!!
-        val ids = (0..2).map { free.listRotation(free.widgets[0], it).first().id }
-        expectEqual(ids, listOf("trip-widget", "wedding-widget", "trip-widget"))
+        expectEqual(free.listRotation(free.widgets[0], "wedding").map { it.id }, listOf("wedding-widget", "trip-widget"))
+    }
+
+    runTest("keeps the current event when the number of configurations changes") {
+        val ids = listOf(free, snapshot).map { it.listRotation(it.widgets[0], "wedding").first().id }
+        expectEqual(ids, listOf("wedding-widget", "wedding-widget"))
+    }
+
+    runTest("returns to the selected event if the current one was deleted") {
+        expectEqual(free.listRotation(free.widgets[1], "deleted").first().id, "wedding-widget")
     }
 
     runTest("finishes a live activity at zero") {

@@ -94,6 +94,16 @@ test('ends a system activity that has no record', async () => {
   expect(listContents(stores)).toEqual([]);
 });
 
+test('dismisses an expired activity that the system still shows', async () => {
+  const stores = await openStores();
+  await startFor(stores, 'a');
+  stores.services.liveActivities.listIds = async () =>
+    Object.keys(getSystem(stores).getState().contents);
+  stores.services.device.setNow('2027-01-10T22:05:00.000Z');
+  await reconcile(stores);
+  expect(listContents(stores)).toEqual([]);
+});
+
 test('frees the limit after 8 hours', async () => {
   const stores = await openStores();
   await startFor(stores, 'a');

@@ -129,6 +129,17 @@ describe('photos', () => {
     expect(countPhotos(stores)).toBe(3);
   });
 
+  test('draws the other images if a photo cannot be decoded', async () => {
+    const stores = await openStores();
+    const { writeImage } = stores.services.widgets;
+    stores.services.widgets.writeImage = (image) =>
+      image.photo ? Promise.reject(new Error('Invalid JPEG')) : writeImage(image);
+    await stores.photos.getState().write('beach.jpg', new Uint8Array([1]));
+    await addWidget(stores, 'a', photoFields);
+    await addWidget(stores, 'b');
+    expect(getFiles(stores).images).toHaveLength(3);
+  });
+
   test('removes the photo files when titles are hidden', async () => {
     const stores = await openStores();
     await stores.photos.getState().write('beach.jpg', new Uint8Array([1]));

@@ -27,12 +27,20 @@ export function createWidgetStore(stores: CoreStores & Pick<Stores, 'entitlement
   const { services, records, photos, entitlement, clock, device, diagnostics } = stores;
   const enqueue = createTaskQueue();
 
-  /** Resolves to false for a photo that has not synced yet. Its widget shows the theme's colours. */
+  /**
+   * Resolves to false if the photo has not synced yet or the image cannot be drawn. Its widget then
+   * shows the theme's colours, and the next refresh tries again.
+   */
   async function drawImage(image: WidgetImage): Promise<boolean> {
     const photoBytes = image.photo && (await photos.getState().read(image.photo.path));
     if (image.photo && !photoBytes) return false;
-    await services.widgets.writeImage(image, photoBytes);
-    return true;
+    try {
+      await services.widgets.writeImage(image, photoBytes);
+      return true;
+    } catch (error) {
+      diagnostics.getState().logError('widgets.drawImage', error);
+      return false;
+    }
   }
 
   function* prepareSnapshot(): Generator<void> {

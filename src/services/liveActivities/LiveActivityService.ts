@@ -4,7 +4,7 @@ import type { LiveActivityContent } from '../../domain/widgets/liveActivity';
 export interface LiveActivityService {
   /** Prompts if the system can still ask, and resolves to whether activities are allowed. */
   requestPermission(): Promise<boolean>;
-  /** The activities that the user has not dismissed and the system has not ended. */
+  /** The visible activities. On iOS these include any that the system ended in the last 4 hours. */
   listIds(): Promise<string[]>;
   /** Resolves to the system's id of the new activity. */
   start(content: LiveActivityContent): Promise<string>;

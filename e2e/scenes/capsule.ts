@@ -54,6 +54,10 @@ export const scenes: Scene[] = [
       await setClockToUnlockTime(page);
       await capture('capsule-ready');
       await press(page, 'Open');
+      await page.evaluate(async () => {
+        await yonday.stores.achievements.getState().checkProgress();
+        yonday.stores.achievements.setState({ celebrationQueue: [] });
+      });
       await capture('capsule-opened');
     },
   },

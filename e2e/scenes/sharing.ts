@@ -48,7 +48,9 @@ export const scenes: Scene[] = [
       await signUp(page);
       await loadSampleEvents(page);
       const { slug } = await createLink(page, 'sample-trip');
-      await page.evaluate(() => yonday.services.auth.signOut());
+      await page.evaluate(() =>
+        yonday.stores.account.getState().signOut({ shouldKeepEvents: false }),
+      );
       await setOnline(page, false);
       await navigate(page, 'SharedEvent', { slug });
       await capture('share-viewer-offline');

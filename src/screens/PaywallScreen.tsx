@@ -55,8 +55,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       <FocusedStatusBar textColor={textColor} />
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <ScreenHeader
-          title={t('common.premium')}
-          color={textColor}
           start={<BackButton isClose color={textColor} />}
           end={
             !isPremium && (

@@ -28,9 +28,9 @@ function ShareSheet({ event }: { event: EventRecord }) {
   const segment = useUnitSegment(useCounterSchedule(event), useEventDisplay(event.id));
   const cardRef = useRef<View>(null);
   const [format, setFormat] = useState<CardFormat>('square');
-  const [wantsWatermark, setWantsWatermark] = useState(false);
+  const [isWatermarkOn, setIsWatermarkOn] = useState(false);
   const { canRemoveWatermark } = getLimits(useIsPremium());
-  const hasWatermark = wantsWatermark || !canRemoveWatermark;
+  const hasWatermark = isWatermarkOn || !canRemoveWatermark;
 
   async function shareImage() {
     if (cardRef.current) await shares.getState().shareImage(cardRef.current);
@@ -69,7 +69,7 @@ function ShareSheet({ event }: { event: EventRecord }) {
           label={t('sharing.watermark')}
           value={canRemoveWatermark ? undefined : t('common.premium')}
           isOn={hasWatermark}
-          onChange={(isOn) => requirePremium('watermark', () => setWantsWatermark(isOn))}
+          onChange={(isOn) => requirePremium('watermark', () => setIsWatermarkOn(isOn))}
         />
       </Section>
       <LinkSection eventId={event.id} />

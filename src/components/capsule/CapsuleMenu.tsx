@@ -28,7 +28,7 @@ export function CapsuleMenu({ capsules, selectedId, onSelect, onWrite }: Capsule
   const { runAction } = useAction();
   const [overlay, setOverlay] = useState<'menu' | 'delete' | null>(null);
 
-  const closeThen = (action: () => void) => () => {
+  const closeAndRun = (action: () => void) => () => {
     setOverlay(null);
     action();
   };
@@ -51,7 +51,7 @@ export function CapsuleMenu({ capsules, selectedId, onSelect, onWrite }: Capsule
                   icon={openedAt ? 'mail-open-outline' : 'mail-outline'}
                   label={formatDate(toLocalMs(Date.parse(unlockAt), timeZone), 'long')}
                   isSelected={id === selectedId}
-                  onPress={closeThen(() => onSelect(id))}
+                  onPress={closeAndRun(() => onSelect(id))}
                 />
               ))}
             </Section>
@@ -60,7 +60,7 @@ export function CapsuleMenu({ capsules, selectedId, onSelect, onWrite }: Capsule
             <Row
               icon="create-outline"
               label={t('capsule.writeAnother')}
-              onPress={closeThen(onWrite)}
+              onPress={closeAndRun(onWrite)}
             />
             <Row
               icon="trash-outline"
@@ -79,7 +79,7 @@ export function CapsuleMenu({ capsules, selectedId, onSelect, onWrite }: Capsule
                 {
                   label: t('common.delete'),
                   variant: 'danger',
-                  onPress: closeThen(() => runAction(() => deleteCapsule(selectedId))),
+                  onPress: closeAndRun(() => runAction(() => deleteCapsule(selectedId))),
                 },
               ]}
               onCancel={() => setOverlay('menu')}

@@ -18,10 +18,12 @@ const CHART_HEIGHTS = [10, 16, 12, 26, 20, 34, 18, 24];
 
 function TileFan({ event, themeIds }: { event: EventContent; themeIds: string[] }) {
   const amount = usePreviewAmount(event);
+  // The tiles tilt outwards, so a mirrored row needs the positions in reverse.
+  const positions = useLocale().isRightToLeft ? [...FAN_POSITIONS].reverse() : FAN_POSITIONS;
   return (
     <View style={styles.fan}>
       {themeIds.map((themeId, index) => (
-        <View key={themeId} style={[styles.fanTile, FAN_POSITIONS[index]]}>
+        <View key={themeId} style={[styles.fanTile, positions[index]]}>
           <ThemeTile
             theme={getDisplayedTheme(themeId, true)}
             amount={amount}
@@ -51,7 +53,7 @@ interface PanelProps {
 }
 
 function Panel({ icon, title, detail, children }: PanelProps) {
-  const textProps = { color: WHITE, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+  const textProps = { color: WHITE, numberOfLines: 2, maxFontSizeMultiplier: 1.2 };
   return (
     <View style={styles.panel}>
       <View style={styles.iconTile}>
@@ -133,8 +135,7 @@ const FAN_POSITIONS = [
 ];
 
 const styles = StyleSheet.create({
-  // The tiles tilt outwards, which mirroring the row would reverse.
-  fan: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, direction: 'ltr' },
+  fan: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   fanTile: { width: 96, maxWidth: '30%', borderRadius: radii.card, boxShadow: shadows.floating },
   panel: {
     flexDirection: 'row',

@@ -18,16 +18,26 @@ export function PaywallHero({ feature }: { feature: PremiumFeature | undefined }
     <View>
       <ThemeArtwork theme={PAYWALL_THEME} layout="backdrop" bottomInset={spacing.lg} />
       <View style={[columnStyles.column, styles.content]}>
-        <AppText
-          role="heading"
-          variant="display"
-          color={PAYWALL_THEME.textColor}
-          maxFontSizeMultiplier={1.4}
-          isCentered
-          style={styles.headline}
-        >
-          {t(isPremium ? 'premium.status.active' : `premium.headlines.${feature ?? 'general'}`)}
-        </AppText>
+        <View style={styles.texts}>
+          <AppText
+            variant="captionStrong"
+            color={PAYWALL_THEME.textColor}
+            maxFontSizeMultiplier={1.4}
+            isCentered
+          >
+            {t('premium.name')}
+          </AppText>
+          <AppText
+            role="heading"
+            variant="display"
+            color={PAYWALL_THEME.textColor}
+            maxFontSizeMultiplier={1.4}
+            isCentered
+            style={styles.headline}
+          >
+            {t(isPremium ? 'premium.status.active' : `premium.headlines.${feature ?? 'general'}`)}
+          </AppText>
+        </View>
         <View aria-hidden>
           <FeaturePreview feature={feature} />
         </View>
@@ -37,6 +47,7 @@ export function PaywallHero({ feature }: { feature: PremiumFeature | undefined }
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: radii.sheet + spacing.xxl },
+  content: { gap: spacing.lg, paddingBottom: radii.sheet + spacing.xxl },
+  texts: { gap: spacing.xs },
   headline: { alignSelf: 'center', maxWidth: 320, fontSize: 28, lineHeight: 36 },
 });

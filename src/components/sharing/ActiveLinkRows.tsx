@@ -13,6 +13,9 @@ interface ActiveLinkRowsProps {
   onRevoke(): void;
 }
 
+/** Keeps the leading ellipsis at the URL's start in a right-to-left language. */
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 /** Rows for a `Section`: copy, send and revoke. */
 export function ActiveLinkRows({ link, onRevoke }: ActiveLinkRowsProps) {
   const { achievements } = useStores();
@@ -36,7 +39,7 @@ export function ActiveLinkRows({ link, onRevoke }: ActiveLinkRowsProps) {
       <Row
         icon="link-outline"
         label={t('sharing.link.copy')}
-        description={`…/s/${link.slug}`}
+        description={`${LEFT_TO_RIGHT_MARK}…/s/${link.slug}`}
         value={t('sharing.link.views', { count: link.viewCount })}
         trailing={<Icon name="copy-outline" size={20} />}
         onPress={() => runAction(copyLink)}

@@ -4,6 +4,7 @@ import { defineBoolean, defineString } from 'firebase-functions/params';
 import { GoogleAuth } from 'google-auth-library';
 import { createRemoteJWKSet } from 'jose';
 
+import { APPLICATION_ID } from '../common/applicationId';
 import type { FunctionDependencies } from '../common/dependencies';
 import {
   type AppStoreConfig,
@@ -17,8 +18,6 @@ import {
 } from './googlePlay';
 import { createNotificationFunction } from './notificationFunction';
 import { createPurchaseFunctions } from './purchaseFunctions';
-
-const APPLICATION_ID = 'com.yonday.app';
 
 export function createBillingFunctions(dependencies: FunctionDependencies) {
   const rootCertificate = defineString('APPLE_ROOT_CERTIFICATE');

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-export const APP_ID = 'com.yonday.app';
-
 export interface ShareConfig {
   /** Without a trailing slash. */
   baseUrl: string;

@@ -16,7 +16,7 @@ const FONT_STYLES: Record<FontId, string> = {
 
 const LAYOUT = `
 *{box-sizing:border-box;margin:0}
-html{background:var(--ground);color:var(--text);font:400 100%/1.45 ${SANS_FONTS};-webkit-text-size-adjust:100%}
+html{background:var(--background);color:var(--text);font:400 100%/1.45 ${SANS_FONTS};-webkit-text-size-adjust:100%}
 body{position:relative;display:flex;flex-direction:column;align-items:center;min-height:100vh;min-height:100dvh;padding:0 20px;text-align:center}
 .artwork,.artwork svg,.motion{position:absolute;inset:0;width:100%;height:100%}
 .landscape{display:none}
@@ -64,7 +64,7 @@ export function renderStyles(
   const variables = [
     `--text:${theme.textColor}`,
     `--on-text:${onText}`,
-    `--ground:${theme.colors[0]}`,
+    `--background:${theme.colors[0]}`,
     `--tint:${withOpacity(theme.textColor, 0.12)}`,
     `--outline:${withOpacity(theme.textColor, 0.4)}`,
     `--shade:${withOpacity(onText, 0.3)}`,

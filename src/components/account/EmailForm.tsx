@@ -10,6 +10,8 @@ import { PasswordField } from './PasswordField';
 
 export type SignInMode = 'signIn' | 'signUp' | 'reset';
 
+const MIN_PASSWORD_LENGTHS = { signIn: 1, signUp: MIN_PASSWORD_LENGTH, reset: 0 };
+
 interface EmailFormProps {
   mode: SignInMode;
   control: Control<EmailLogin>;
@@ -20,15 +22,9 @@ interface EmailFormProps {
 export function EmailForm({ mode, control, onFocusPassword, onSubmit }: EmailFormProps) {
   const { t } = useLocale();
   const lengthHint = t('account.form.passwordLength', { count: MIN_PASSWORD_LENGTH });
-
-  function validateEmail(email: string) {
-    return emailSchema.safeParse(email).success || t('account.errors.invalidEmail');
-  }
-
-  function validatePassword(password: string) {
-    if (mode === 'signUp') return password.length >= MIN_PASSWORD_LENGTH || lengthHint;
-    return mode === 'reset' || password !== '' || t('account.form.passwordMissing');
-  }
+  const passwordMessage = mode === 'signUp' ? lengthHint : t('account.form.passwordMissing');
+  const validateEmail = (email: string) => emailSchema.safeParse(email).success;
+  const validatePassword = (password: string) => password.length >= MIN_PASSWORD_LENGTHS[mode];
 
   const {
     field: { ref: emailRef, value: email, onChange: setEmail },
@@ -45,7 +41,7 @@ export function EmailForm({ mode, control, onFocusPassword, onSubmit }: EmailFor
         ref={emailRef}
         label={t('account.form.email')}
         value={email}
-        error={emailError?.message}
+        error={emailError && t('account.errors.invalidEmail')}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="email"
@@ -61,7 +57,7 @@ export function EmailForm({ mode, control, onFocusPassword, onSubmit }: EmailFor
           label={t('account.form.password')}
           placeholder={mode === 'signUp' ? lengthHint : undefined}
           value={password}
-          error={passwordError?.message}
+          error={passwordError && passwordMessage}
           autoComplete={mode === 'signUp' ? 'new-password' : 'current-password'}
           returnKeyType="go"
           onChangeText={setPassword}

@@ -58,7 +58,7 @@ export function* createParseTask(
   const text = normalizeText(fileText);
   const rowParsers = /^\s*BEGIN:VCALENDAR/i.test(text)
     ? yield* splitIcsRows(text, context)
-    : splitCsvRows(text, context);
+    : yield* splitCsvRows(text, context);
   return collectImportRows(yield* createMapTask(rowParsers, (parseRow) => parseRow()));
 }
 

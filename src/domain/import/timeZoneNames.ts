@@ -17,12 +17,19 @@ export const PRINCIPAL_TIME_ZONES = [...WINDOWS_TIME_ZONES]
   .map(([, timeZone]) => timeZone);
 
 // Other abbreviations are ambiguous: ICU reads BST as Bangladesh, and EST as a zone without DST.
-const IANA_NAME = /^([A-Za-z_]+(\/[\w+-]+){1,2}|CET|EET|WET|[ECMP]ST\d[ECMP]DT)$/;
+const IANA_NAME = /^([A-Za-z_]+(\/[\w+-]+){1,2}|[A-Z][a-z]{3,}|CET|EET|WET|[ECMP]ST\d[ECMP]DT)$/;
 
-/** Accepts IANA names, also after a prefix such as `/mozilla.org/20050126_1/`, and Windows names. */
+/**
+ * Accepts IANA names, also after a prefix such as `/mozilla.org/20050126_1/`, Windows names, and
+ * offsets in whole hours such as GMT+0200.
+ */
 export function findTimeZoneByName(text: string): string | undefined {
   const name = text.replace(/"/g, '').trim();
   if (/^(UTC|GMT|Z|tzone:\/\/Microsoft\/Utc)$/i.test(name)) return 'UTC';
+
+  // The sign of an Etc/GMT zone is the opposite of its offset's.
+  const [, sign, hours] = /^(?:UTC|GMT) ?([+-])(\d\d?)(?::?00)?$/i.exec(name) ?? [];
+  if (hours) return findSupportedTimeZone(`Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}`);
 
   const segments = name.split('/');
   // Outlook numbers the repeated definitions of a zone: "Eastern Standard Time 1".

@@ -1,18 +1,9 @@
 /** Header names without case, spaces or punctuation. An earlier name takes precedence. */
 const COLUMN_NAMES = {
-  title: [
-    'title',
-    'subject',
-    'summary',
-    'eventtitle',
-    'eventname',
-    'name',
-    'fullname',
-    'firstname',
-    'event',
-  ],
-  surname: ['surname', 'lastname'],
-  date: ['date', 'startdate', 'eventdate', 'targetdate', 'start', 'datetime'],
+  title: ['title', 'subject', 'summary', 'eventtitle', 'eventname', 'name', 'fullname', 'event'],
+  firstName: ['firstname', 'givenname'],
+  surname: ['surname', 'lastname', 'familyname'],
+  date: ['date', 'startdate', 'eventdate', 'targetdate', 'duedate', 'start', 'datetime'],
   birthDate: ['birthday', 'birthdate', 'dateofbirth', 'dob'],
   time: ['time', 'starttime'],
   allDay: ['allday', 'alldayevent'],
@@ -40,5 +31,6 @@ export function findColumns(cells: string[]): Columns | undefined {
     if (name) columns[column as ColumnName] = headers.indexOf(name);
   }
   const hasDate = columns.date !== undefined || columns.birthDate !== undefined;
-  return columns.title !== undefined && hasDate ? columns : undefined;
+  const hasTitle = columns.title !== undefined || columns.firstName !== undefined;
+  return hasTitle && hasDate ? columns : undefined;
 }

@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '../../searchText';
+import type { PausableTask } from '../../timeSlicing';
 import { type DateOrder, RowError } from '../importTypes';
-import { splitDateAndTime } from './csvTimes';
+import { parseCsvTime, splitDateAndTime } from './csvTimes';
 import { findMonth, WORD_PATTERN } from './monthNames';
 
 export interface CsvDate {
@@ -11,7 +12,8 @@ export interface CsvDate {
 }
 
 /** The two numbers of a date such as 03/04/2027, of which either can be the month. */
-const NUMERIC_DATE = /^(?:[a-z]+\.?,? )?(\d\d?) ?[/. -] ?(\d\d?)(?: ?[/. -] ?(\d{4}|\d\d))?\.?$/i;
+const NUMERIC_DATE =
+  /^(?:[a-zà-ÿ]+\.?,? )?(\d\d?) ?[/. -] ?(\d\d?)(?: ?[/. -] ?(\d{4}|\d\d))?\.?$/i;
 
 /** Matched against the output of `toDateTokens`, in which a month name is "m" and its number. */
 const UNAMBIGUOUS_DATES = [
@@ -40,7 +42,7 @@ function toDateTokens(dateText: string): string {
 
 function matchNumericDate(dateText: string) {
   const [, first, second, yearText] = NUMERIC_DATE.exec(dateText) ?? [];
-  const leadingWord = /^[a-z]+/i.exec(dateText)?.[0].toLowerCase();
+  const leadingWord = /^[a-z]+/.exec(normalizeSearchText(dateText))?.[0];
   if (!first || (leadingWord && findMonth(leadingWord))) return undefined;
   return { first: Number(first), second: Number(second), yearText };
 }
@@ -51,15 +53,28 @@ function findProvenOrder(first: number, second: number): DateOrder | undefined {
   return second > 12 && second <= 31 && first <= 12 ? 'monthFirst' : undefined;
 }
 
-/** The order of a whole date column, or undefined if its cells prove neither order or both. */
-export function findDateOrder(cells: string[]): DateOrder | undefined {
+interface DateColumn {
+  /** Undefined if the cells prove neither order or both. */
+  dateOrder: DateOrder | undefined;
+  /** Several cells have a time and each is 00:00, which is how databases export plain dates. */
+  hasOnlyMidnights: boolean;
+}
+
+export function* inspectDateColumn(cells: string[]): PausableTask<DateColumn> {
   const orders = new Set<DateOrder>();
+  const timesMs: (number | undefined)[] = [];
   for (const cell of cells) {
-    const numbers = matchNumericDate(splitDateAndTime(cell)[0].trim());
+    const [dateText, timeText] = splitDateAndTime(cell);
+    const numbers = matchNumericDate(dateText);
     const order = numbers && findProvenOrder(numbers.first, numbers.second);
     if (order) orders.add(order);
+    if (timeText) timesMs.push(parseCsvTime(timeText)?.timeMs);
+    yield 0;
   }
-  return orders.size === 1 ? [...orders][0] : undefined;
+  return {
+    dateOrder: orders.size === 1 ? [...orders][0] : undefined,
+    hasOnlyMidnights: timesMs.length > 1 && timesMs.every((timeMs) => timeMs === 0),
+  };
 }
 
 /** Returns undefined if `dateText` has no known form. Throws a RowError if it needs `columnOrder`. */

@@ -11,9 +11,14 @@ import { parseCsvTime, splitDateAndTime } from './csvTimes';
 /** A row's trimmed cells. A column that the file lacks is undefined. */
 export type CsvFields = Partial<Record<ColumnName, string>>;
 
+interface CsvContext extends ImportContext {
+  hasOnlyMidnights: boolean;
+}
+
 const TRUE_TEXT = /^(true|yes|y|1|x)$/i;
 const FALSE_TEXT = /^(false|no|n|0)$/i;
-const BLANK_TEXT = /^(|-|n\/?a|null|all.day)$/i;
+/** Outlook writes 0/0/00 for a contact without a birthday. */
+const BLANK_TEXT = /^(|-|n\/?a|null|tb[acd]|all.day|0\/0\/00)$/i;
 
 const REPEAT_PATTERNS: [EventSchedule['repeat'], RegExp][] = [
   ['yearly', /^(yearly|annual(ly)?|every year)$/i],
@@ -21,6 +26,9 @@ const REPEAT_PATTERNS: [EventSchedule['repeat'], RegExp][] = [
   ['weekly', /^(weekly|every week)$/i],
   ['none', /^(|-|none|never|once|no|false)$/i],
 ];
+
+/** What address books write for an unknown year. */
+const PLACEHOLDER_YEARS = ['0000', '1604'];
 
 /** A two-digit year is at most this far ahead, unless it is a birth year. */
 const MAX_YEARS_AHEAD = 20;
@@ -37,7 +45,9 @@ function expandYear(yearText: string, latestYear: number): number {
 
 function readRepeat(fields: CsvFields, hasYear: boolean): EventSchedule['repeat'] | undefined {
   const text = fields.repeat ?? '';
-  if (text === '' && (isAnnualList(fields) || !hasYear)) return 'yearly';
+  const isAnnualCategory =
+    fields.repeat === undefined && /^(birthday|anniversar)/i.test(fields.category ?? '');
+  if (text === '' && (isAnnualList(fields) || isAnnualCategory || !hasYear)) return 'yearly';
   return REPEAT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
 }
 
@@ -51,15 +61,15 @@ function readTime(fields: CsvFields, embeddedTimeText: string) {
 }
 
 /** Throws a RowError. */
-export function readCsvSchedule(fields: CsvFields, context: ImportContext): RowSchedule {
+export function readCsvSchedule(fields: CsvFields, context: CsvContext): RowSchedule {
   const cell = fields.date ?? fields.birthDate ?? '';
   if (BLANK_TEXT.test(cell)) throw new RowError('missingDate');
 
   const [dateText, timeText] = splitDateAndTime(cell);
-  const date = parseCsvDate(dateText.trim(), context.dateOrder);
+  const date = parseCsvDate(dateText, context.dateOrder);
   if (!date) throw new RowError('invalidDate', cell);
 
-  const { yearText } = date;
+  const yearText = PLACEHOLDER_YEARS.includes(date.yearText ?? '') ? undefined : date.yearText;
   const repeat = readRepeat(fields, yearText !== undefined);
   // Only a yearly event can do without a year.
   if (!yearText && repeat !== 'yearly') throw new RowError('invalidDate', cell);
@@ -72,7 +82,7 @@ export function readCsvSchedule(fields: CsvFields, context: ImportContext): RowS
   if (dayMs === undefined) throw new RowError('invalidDate', cell);
   assertDateInRange(dayMs, cell);
 
-  const time = readTime(fields, timeText);
+  const time = readTime(fields, context.hasOnlyMidnights ? '' : timeText);
   const timeZoneText = (time && fields.timeZone) ?? '';
   const namedTimeZone = findTimeZoneByName(timeZoneText);
   const timeZone = namedTimeZone ?? context.deviceTimeZone;

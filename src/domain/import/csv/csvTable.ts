@@ -18,16 +18,28 @@ interface CsvTable {
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_LINE_NUMBER = 50;
 
-/** Quotes that do not pair up are text. */
-function parseLine(line: string, delimiter: string): string[] {
-  const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: '\n' });
-  return errors.length > 0 ? line.split(delimiter) : (data[0] ?? []);
+/**
+ * Rewrites the two faults of typed files that papaparse misreads: it keeps the quotes of a cell
+ * that has a space before them, and merges the following rows into a cell such as `"Big" day`.
+ */
+function repairQuotes(text: string, delimiter: string): string {
+  const quotedCell = '"[^"]*(?:""[^"]*)*"';
+  const plainCell = `[^${delimiter}\\n]*`;
+  const cell = new RegExp(` *(${quotedCell}) *(?=[${delimiter}\\n]|$)|${plainCell}`, 'g');
+  return text.replace(cell, (cellText, quotedText: string | undefined) => {
+    if (quotedText) return quotedText;
+    return cellText.startsWith('"') ? `"${cellText.replace(/"/g, '""')}"` : cellText;
+  });
+}
+
+function parseRows(text: string, delimiter: string): string[][] {
+  return Papa.parse<string[]>(repairQuotes(text, delimiter), { delimiter, newline: '\n' }).data;
 }
 
 function findHeader(lines: string[]) {
   for (const [lineIndex, line] of lines.slice(0, MAX_HEADER_LINE_NUMBER).entries()) {
     for (const delimiter of DELIMITERS) {
-      const cells = parseLine(line, delimiter);
+      const [cells = []] = parseRows(line, delimiter);
       const columns = findColumns(cells);
       if (columns) return { lineIndex, delimiter, columns, columnCount: cells.length };
     }
@@ -39,12 +51,6 @@ function findHeader(lines: string[]) {
   );
 }
 
-function parseRows(lines: string[], delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(lines.join('\n'), { delimiter, newline: '\n' });
-  // A stray quote would merge the rows after it into one cell, so each line is then its own row.
-  return errors.length > 0 ? lines.map((line) => parseLine(line, delimiter)) : data;
-}
-
 /** The line endings of `text` must be line feeds. Throws an ImportError if it has no header. */
 export function readCsvTable(text: string): CsvTable {
   const lines = text.split('\n');
@@ -52,7 +58,7 @@ export function readCsvTable(text: string): CsvTable {
 
   const rows: CsvRow[] = [];
   let lineNumber = lineIndex + 2;
-  for (const cells of parseRows(lines.slice(lineIndex + 1), delimiter)) {
+  for (const cells of parseRows(lines.slice(lineIndex + 1).join('\n'), delimiter)) {
     if (cells.some((cell) => cell.trim() !== '')) rows.push({ lineNumber, cells });
     lineNumber += cells.join('').split('\n').length;
   }

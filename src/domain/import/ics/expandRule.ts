@@ -14,11 +14,14 @@ const END_OF_RANGE_MS = Date.UTC(MAX_YEAR + 1, 0, 1);
 const MAX_PERIOD_COUNT = 120_000;
 /** Every quarter of an hour. A rule with more times in a day could exhaust the memory. */
 const MAX_TIME_COUNT = 96;
-const FIXED_PERIODS_MS = {
+const MAX_PERIODS_MS = {
   SECONDLY: SECOND_MS,
   MINUTELY: MINUTE_MS,
   HOURLY: HOUR_MS,
   DAILY: DAY_MS,
+  WEEKLY: 7 * DAY_MS,
+  MONTHLY: 31 * DAY_MS,
+  YEARLY: 366 * DAY_MS,
 };
 
 /** The start and exclusive end of the period `index` periods after that of `startMs`. */
@@ -36,7 +39,7 @@ function getPeriod(rule: RecurrenceRule, startMs: number, index: number): [numbe
       return [weekStartMs, weekStartMs + 7 * DAY_MS];
     }
     default: {
-      const periodMs = FIXED_PERIODS_MS[rule.frequency];
+      const periodMs = MAX_PERIODS_MS[rule.frequency];
       const periodStartMs = (Math.floor(startMs / periodMs) + index) * periodMs;
       return [periodStartMs, periodStartMs + periodMs];
     }
@@ -45,8 +48,11 @@ function getPeriod(rule: RecurrenceRule, startMs: number, index: number): [numbe
 
 /** RFC 5545 section 3.3.10: what a rule leaves open is taken from its start. */
 function completeParts({ frequency, parts }: RecurrenceRule, startMs: number): RuleParts {
-  if (parts.BYDAY || parts.BYMONTHDAY || parts.BYYEARDAY) return parts;
+  if (parts.BYDAY || parts.BYYEARDAY) return parts;
   const start = new Date(startMs);
+  if (parts.BYMONTHDAY) {
+    return frequency === 'YEARLY' ? { BYMONTH: [start.getUTCMonth() + 1], ...parts } : parts;
+  }
   if (frequency === 'WEEKLY' || parts.BYWEEKNO) {
     return { ...parts, BYDAY: [WEEKDAY_CODES[getWeekday(startMs) - 1] ?? ''] };
   }
@@ -126,14 +132,32 @@ function listPeriodOccurrences(rule: RecurrenceRule, startMs: number, period: [n
   );
 }
 
-/** Yields local times in ascending order, from `startMs` (always the first) to `untilMs` inclusive. */
-export function* expandRule(rule: RecurrenceRule, startMs: number, untilMs: number) {
+/** The index of a period that starts no later than `fromMs`. COUNT is counted from the first. */
+function getFirstPeriodIndex(rule: RecurrenceRule, startMs: number, fromMs: number): number {
+  if (rule.count) return 0;
+  return Math.max(
+    0,
+    Math.floor((fromMs - startMs) / (MAX_PERIODS_MS[rule.frequency] * rule.interval)),
+  );
+}
+
+/**
+ * Yields local times in ascending order, from `startMs` (always the first) to `untilMs` inclusive.
+ * It may omit those between `startMs` and `fromMs`.
+ */
+export function* expandRule(
+  rule: RecurrenceRule,
+  startMs: number,
+  fromMs: number,
+  untilMs: number,
+) {
   yield startMs;
   const lastMs = Math.min(untilMs, END_OF_RANGE_MS - 1);
   let remainingCount = (rule.count ?? Infinity) - 1;
+  const firstIndex = getFirstPeriodIndex(rule, startMs, fromMs);
 
-  for (let periodIndex = 0; periodIndex < MAX_PERIOD_COUNT; periodIndex += 1) {
-    const period = getPeriod(rule, startMs, periodIndex * rule.interval);
+  for (let index = firstIndex; index < firstIndex + MAX_PERIOD_COUNT; index += 1) {
+    const period = getPeriod(rule, startMs, index * rule.interval);
     if (remainingCount <= 0 || Number.isNaN(period[0]) || period[0] > lastMs) return;
     for (const localMs of listPeriodOccurrences(rule, startMs, period)) {
       if (localMs <= startMs || localMs > lastMs || remainingCount <= 0) continue;

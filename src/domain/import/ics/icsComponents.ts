@@ -84,13 +84,14 @@ export function listChildren({ children }: IcsComponent, name: string): IcsCompo
 export function readProperties(component: IcsComponent, name: string): IcsProperty[] {
   return (component.lines.get(name) ?? []).flatMap((line) => {
     try {
-      const [, parameters, , value] = ICAL.parse.property(line, TEXT_DESIGN) as [
+      const [, parameters, type, value] = ICAL.parse.property(line, TEXT_DESIGN) as [
         string,
         IcsProperty['parameters'],
         string,
         string,
       ];
-      return value.trim() === '' ? [] : [{ parameters, value: value.trim() }];
+      if (value.trim() === '') return [];
+      return [{ parameters: { ...parameters, value: type }, value: value.trim() }];
     } catch {
       return [];
     }

@@ -25,7 +25,7 @@ export function parseIcsDate({ value, parameters }: IcsProperty): IcsDate {
   return {
     text: value,
     localMs: dayMs + timeMs,
-    isDateOnly: hours === undefined,
+    isDateOnly: hours === undefined || (timeMs === 0 && parameters.value === 'date'),
     isUtc: utcMark !== undefined,
     timeZoneId: parameters.tzid,
   };

@@ -47,6 +47,8 @@ describe('time zones', () => {
     ['America/New_York', 'America/New_York', '2027-07-14T13:00:00.000Z'],
     ['Eastern Standard Time', 'America/New_York', '2027-07-14T13:00:00.000Z'],
     ['"Tokyo Standard Time"', 'Asia/Tokyo', '2027-07-14T00:00:00.000Z'],
+    ['GMT+0300', 'Etc/GMT-3', '2027-07-14T06:00:00.000Z'],
+    ['Japan', 'Japan', '2027-07-14T00:00:00.000Z'],
     ['/mozilla.org/20050126_1/Europe/London', 'Europe/London', '2027-07-14T08:00:00.000Z'],
   ])('TZID=%s needs no VTIMEZONE', (timeZoneId, timeZone, targetAt) => {
     const draft = parseEvent(`DTSTART;TZID=${timeZoneId}:20270714T090000`);
@@ -81,10 +83,12 @@ describe('time zones', () => {
     expect(parseEvent('DTSTART:20271031T013000Z').targetAt).toBe('2027-10-31T01:30:00.000Z');
   });
 
-  test.each(['DTSTART;VALUE=DATE:20270417', 'DTSTART:20270417', 'dtstart:2027-04-17'])(
-    '%s is all-day',
-    (line) => expect(formatDraftDate(parseEvent(line))).toBe('2027-04-17'),
-  );
+  test.each([
+    'DTSTART;VALUE=DATE:20270417',
+    'DTSTART;VALUE=DATE:20270417T000000',
+    'DTSTART:20270417',
+    'dtstart:2027-04-17',
+  ])('%s is all-day', (line) => expect(formatDraftDate(parseEvent(line))).toBe('2027-04-17'));
 
   test("Outlook's all-day flag is read", () => {
     expect(formatDraftDate(parseFile(outlookText).drafts[1])).toBe('2027-08-01');
@@ -95,6 +99,7 @@ describe('repeats', () => {
   test.each([
     ['19660417', 'FREQ=YEARLY', 'yearly'],
     ['19660417', 'FREQ=YEARLY;BYMONTH=4;BYMONTHDAY=17', 'yearly'],
+    ['19660417', 'FREQ=YEARLY;BYMONTHDAY=17', 'yearly'],
     ['20240229', 'FREQ=YEARLY', 'yearly'],
     ['20260131', 'FREQ=MONTHLY;BYMONTHDAY=-1', 'monthly'],
     ['20260105', 'freq=weekly; BYDAY= MO;WKST=SU;', 'weekly'],
@@ -117,6 +122,8 @@ describe('repeats', () => {
     ['20260130', 'FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1', '2027-01-29'],
     ['20260511', 'FREQ=YEARLY;BYWEEKNO=20;BYDAY=MO', '2027-05-17'],
     ['20240229', 'FREQ=YEARLY;INTERVAL=3', '2027-02-28'],
+    ['20230417', 'FREQ=YEARLY;INTERVAL=2;BYMONTHDAY=17', '2027-04-17'],
+    ['19700101T090000', 'FREQ=HOURLY;INTERVAL=8', '2027-01-10 17:00'],
     ['19700101', 'FREQ=DAILY', '2027-01-10'],
     ['20260701T090000', 'FREQ=DAILY', '2027-01-11 09:00'],
     ['20270101T090000', 'FREQ=HOURLY;INTERVAL=8', '2027-01-10 17:00'],
@@ -228,7 +235,7 @@ describe('one bad event', () => {
     ['invalidDate', buildVevent('DTSTART:20270230')],
     ['dateOutOfRange', buildVevent('DTSTART:22010101')],
     ['malformed', ['BEGIN:VEVENT', 'SUMMARY:Trip', 'DTSTART:20270417']],
-    ['malformed', buildVevent('DTSTART:20200101T000000', 'RRULE:FREQ=SECONDLY')],
+    ['malformed', buildVevent('DTSTART:20200101T000000', 'RRULE:FREQ=SECONDLY;COUNT=999999999')],
     ['notAnEvent', ['BEGIN:VTODO', 'SUMMARY:Pack', 'END:VTODO']],
   ])('is skipped as %s, and the next is imported', (reason, lines) => {
     expect(parseFile(buildCalendar(lines, VALID_EVENT))).toMatchObject({

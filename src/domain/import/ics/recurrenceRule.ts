@@ -73,7 +73,7 @@ export function parseRecurrenceRule(text: string): RecurrenceRule | null {
 }
 
 /** The parts that only restate the start date, such as BYDAY=MO in a weekly rule from a Monday. */
-function getRedundantParts({ frequency, parts }: RecurrenceRule, startLocalMs: number) {
+function getRedundantParts({ frequency }: RecurrenceRule, startLocalMs: number) {
   const start = new Date(startLocalMs);
   const redundantParts: Record<string, number | string | undefined> = {
     BYHOUR: start.getUTCHours(),
@@ -82,7 +82,7 @@ function getRedundantParts({ frequency, parts }: RecurrenceRule, startLocalMs: n
   };
   if (frequency === 'WEEKLY') redundantParts.BYDAY = WEEKDAY_CODES[getWeekday(startLocalMs) - 1];
   if (frequency === 'YEARLY') redundantParts.BYMONTH = start.getUTCMonth() + 1;
-  if (frequency === 'MONTHLY' || (frequency === 'YEARLY' && parts.BYMONTH)) {
+  if (frequency === 'MONTHLY' || frequency === 'YEARLY') {
     redundantParts.BYMONTHDAY = start.getUTCDate();
   }
   return redundantParts;

@@ -27,8 +27,11 @@ function isExcluded({ excluded }: Series, occurrenceMs: number): boolean {
   );
 }
 
-/** The latest occurrence before `nowLocalMs`, and at least the next two if they exist. */
-function findNearestOccurrences(series: Series, nowLocalMs: number) {
+/**
+ * At least the next two occurrences if they exist, and the latest one before `nowLocalMs`. The
+ * search can miss those between the start and `fromMs`.
+ */
+function findNearestOccurrences(series: Series, nowLocalMs: number, fromMs: number) {
   const { rule, startMs, untilMs, addedMs } = series;
   const upcoming: number[] = [];
   let latestPastMs = -Infinity;
@@ -37,7 +40,7 @@ function findNearestOccurrences(series: Series, nowLocalMs: number) {
     else latestPastMs = Math.max(latestPastMs, localMs);
   }
 
-  for (const localMs of rule ? expandRule(rule, startMs, untilMs) : [startMs]) {
+  for (const localMs of rule ? expandRule(rule, startMs, fromMs, untilMs) : [startMs]) {
     if (!isExcluded(series, localMs)) addOccurrence(localMs);
     if (upcoming.length === 2) break;
   }
@@ -63,19 +66,18 @@ export function resolveSeries(series: Series, nowLocalMs: number): ResolvedSerie
 
   // Without its redundant parts, a yearly rule on 29 February follows Yonday's leap-day rule.
   const plainRule = rule && repeat === 'yearly' ? { ...rule, parts: {} } : rule;
-  const { latestPastMs, upcoming } = findNearestOccurrences(
-    { ...series, rule: plainRule },
-    nowLocalMs,
-  );
-  const [nextMs, followingMs] = upcoming;
+  const plainSeries = { ...series, rule: plainRule };
+  const nearest = findNearestOccurrences(plainSeries, nowLocalMs, nowLocalMs);
+  const [nextMs, followingMs] = nearest.upcoming;
   if (nextMs === undefined) {
+    const { latestPastMs } = findNearestOccurrences(plainSeries, nowLocalMs, startMs);
     if (latestPastMs === -Infinity) return null;
     return { localMs: latestPastMs, repeat: 'none', notices: ['seriesEnded'] };
   }
   if (repeat !== 'none' && followingMs !== undefined) {
     return { localMs: startMs, repeat, notices: ['seriesSimplified'] };
   }
-  const isOnlyOccurrence = followingMs === undefined && latestPastMs === -Infinity;
+  const isOnlyOccurrence = followingMs === undefined && nearest.latestPastMs === -Infinity;
   return {
     localMs: nextMs,
     repeat: 'none',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { BACKUP_EXTENSION } from '../domain/backup/backupFormat';
+import { isBackupFileName } from '../domain/backup/backupFormat';
 import {
   type DateOrder,
   type ImportDraft,
@@ -73,7 +73,7 @@ export function useImport() {
       readAction.runAction(async () => {
         const file = await stores.services.filePicker.pickFile();
         if (!file) return;
-        if (file.name.endsWith(BACKUP_EXTENSION)) return setState({ step: 'restore', file });
+        if (isBackupFileName(file.name)) return setState({ step: 'restore', file });
         setState({ step: 'reading', fileName: file.name });
         setState(await trackProgress(() => readFile(file)));
       }),

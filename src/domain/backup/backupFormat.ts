@@ -74,6 +74,11 @@ export class BackupError extends Error {
   }
 }
 
+/** Android names a second copy "a.yonday (1)", and some apps append an extension that they know. */
+export function isBackupFileName(fileName: string): boolean {
+  return /\.yonday( ?\(\d+\)|-\d+)?(\.(bin|txt|json))?$/i.test(fileName);
+}
+
 /** Applies to writing too, so that every backup that the app writes can be restored. */
 export function assertBackupSize(byteCount: number): void {
   if (byteCount <= MAX_BACKUP_MEGABYTES * 1024 * 1024) return;

@@ -50,7 +50,11 @@ function RestoreConfirmation({ backup, onRestored }: { backup: ParsedBackup; onR
             key={action}
             icon={icon}
             label={t(`backup.actions.${action}`)}
-            value={formatNumber(eventActions.filter((other) => other === action).length)}
+            trailing={
+              <AppText tone="textSecondary">
+                {formatNumber(eventActions.filter((other) => other === action).length)}
+              </AppText>
+            }
           />
         ))}
       </Section>

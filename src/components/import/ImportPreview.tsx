@@ -147,9 +147,11 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md, marginBottom: -spacing.sm },
   fileLine: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
     minHeight: 44,
     marginTop: -spacing.sm,
     paddingHorizontal: spacing.xs,

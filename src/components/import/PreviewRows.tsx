@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ImportDraft, SkippedRow } from '../../domain/import/importTypes';
 import { getDraftEmoji } from '../../domain/import/planImport';
 import { getOccurrence } from '../../domain/occurrences';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useDevice, useLocale } from '../../hooks/useStores';
 import { createStylesHook } from '../../hooks/useTheme';
 import { formatOccurrence } from '../../i18n/eventText';
@@ -38,7 +39,8 @@ export const DraftRow = memo(function DraftRow({ draft, isSelected, onToggle }: 
       ? date
       : t('event.dateWithDetail', { date, detail: t(`repeats.${draft.repeat}`) });
   const notices = draft.notices.map((notice) => t(`import.notices.${notice}`));
-  const emoji = getDraftEmoji(draft);
+  const isTextLarge = useIsTextLarge();
+  const emoji = isTextLarge ? '' : getDraftEmoji(draft);
 
   return (
     <Touchable
@@ -117,8 +119,8 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: radii.group,
     backgroundColor: palette.surface,
   },
-  texts: { flex: 1, alignItems: 'flex-start' },
-  notice: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs, maxWidth: '100%' },
+  texts: { flex: 1, minWidth: 0 },
+  notice: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
   noticeText: { flexShrink: 1 },
   emoji: { maxWidth: 32, fontSize: 21, lineHeight: 28 },
 }));

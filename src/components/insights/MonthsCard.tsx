@@ -4,6 +4,9 @@ import { EmptyChart } from './ChartPlaceholder';
 import { ColumnChart } from './ColumnChart';
 import { InsightCard } from './InsightCard';
 
+/** Twelve longer labels, such as "10月", would overlap on a small phone. */
+const MAX_LABEL_LENGTH = 2;
+
 export function MonthsCard({ months }: Pick<Overview, 'months'>) {
   const { t, formatDate } = useLocale();
   const title = t('insights.months');
@@ -11,6 +14,9 @@ export function MonthsCard({ months }: Pick<Overview, 'months'>) {
   if (!peak)
     return <EmptyChart title={title} outline="columns" message={t('insights.emptyUpcoming')} />;
 
+  const peakIndex = months.indexOf(peak);
+  const monthNames = months.map(({ monthMs }) => formatDate(monthMs, 'narrowMonth'));
+  const labelStep = monthNames.some((name) => name.length > MAX_LABEL_LENGTH) ? 2 : 1;
   return (
     <InsightCard
       title={title}
@@ -27,8 +33,10 @@ export function MonthsCard({ months }: Pick<Overview, 'months'>) {
     >
       <ColumnChart
         values={months.map(({ count }) => count)}
-        labels={months.map(({ monthMs }) => formatDate(monthMs, 'narrowMonth'))}
-        highlightedIndex={months.indexOf(peak)}
+        labels={monthNames.map((name, index) =>
+          (index - peakIndex) % labelStep === 0 ? name : '',
+        )}
+        highlightedIndex={peakIndex}
       />
     </InsightCard>
   );

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { setPremium } from './support/premium';
 import { advanceTime, press, renderApp } from './support/renderApp';
+import { addEvent } from './support/testStores';
 
 const CSV = 'title,date\nExam,2027-06-02\nMove,2027-09-01\nParty,soon';
 const SEALED_CAPSULE = {
@@ -155,6 +156,13 @@ describe('Insights', () => {
     await openInsights({ events: [{ category: 'travel' }], prepare: setPremium });
 
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();
+  });
+
+  test('the charts follow a save', async () => {
+    const app = await openInsights({ prepare: setPremium });
+    await act(() => addEvent(app.stores, { category: 'work' }));
+
+    expect(screen.getByRole('img', { name: 'Categories, Work, 1 event' })).toBeOnTheScreen();
   });
 
   test('each empty chart says what to add', async () => {

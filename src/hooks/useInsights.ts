@@ -1,16 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
-import { getEventInsights } from '../domain/insights/eventInsights';
-import { getOverview, type InsightTables } from '../domain/insights/overview';
+import { createEventInsightsTask } from '../domain/insights/eventInsights';
+import {
+  createOverviewTask,
+  type InsightContext,
+  type InsightTables,
+} from '../domain/insights/overview';
 import { getLimits } from '../domain/limits';
 import type { EventRecord } from '../domain/records/recordTypes';
 import { MINUTE_MS } from '../domain/time/localTime';
+import { type PausableTask, runInSlices } from '../domain/timeSlicing';
 import { useEventDisplay } from './useRecords';
-import { useIsPremium, useLocale, useStores } from './useStores';
-import { useTimedValue } from './useTick';
+import { useDevice, useIsPremium, useLocale, useStores } from './useStores';
+import { useTick } from './useTick';
 
-/** Nothing on these screens is finer than an hour. */
+/** Nothing on these screens is finer than an hour, and every midnight starts an interval. */
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 const subscribeToNothing = () => () => undefined;
@@ -29,15 +34,37 @@ export function useHasInsights(): boolean {
   return getLimits(useIsPremium()).hasInsights;
 }
 
+/**
+ * Runs the memoized `createTask` in slices, so that thousands of events block no frame. Returns
+ * undefined until the first result, and the previous result while it computes the next.
+ */
+function useInsightTask<Result>(createTask: (context: InsightContext) => PausableTask<Result>) {
+  const { clock, diagnostics } = useStores();
+  const deviceTimeZone = useDevice((device) => device.timeZone);
+  const intervalIndex = useTick((nowMs) => Math.floor(nowMs / REFRESH_INTERVAL_MS));
+  const [result, setResult] = useState<Result>();
+
+  useEffect(() => {
+    const task: PausableTask<Result | undefined> = createTask({
+      nowMs: clock.getNowMs(),
+      deviceTimeZone,
+    });
+    runInSlices(task).then(
+      (value) => value && setResult(value),
+      (error) => diagnostics.getState().logError('insights.compute', error),
+    );
+    // Ends an outdated task at its next slice.
+    return () => void task.return(undefined);
+  }, [createTask, clock, diagnostics, deviceTimeZone, intervalIndex]);
+  return result;
+}
+
 export function useOverview() {
   const { event, reset } = useInsightTables();
   const { firstWeekday } = useLocale();
-  return useTimedValue(
+  return useInsightTask(
     useCallback(
-      (nowMs, deviceTimeZone) => ({
-        ...getOverview({ event, reset }, { nowMs, deviceTimeZone, firstWeekday }),
-        endMs: nowMs + REFRESH_INTERVAL_MS,
-      }),
+      (context) => createOverviewTask({ event, reset }, { ...context, firstWeekday }),
       [event, reset, firstWeekday],
     ),
   );
@@ -46,12 +73,9 @@ export function useOverview() {
 export function useEventInsights(subject: EventRecord) {
   const { event, reset } = useInsightTables();
   const { workingWeekdays } = useEventDisplay(subject.id);
-  return useTimedValue(
+  return useInsightTask(
     useCallback(
-      (nowMs, deviceTimeZone) => ({
-        ...getEventInsights({ event, reset }, subject, workingWeekdays, { nowMs, deviceTimeZone }),
-        endMs: nowMs + REFRESH_INTERVAL_MS,
-      }),
+      (context) => createEventInsightsTask({ event, reset }, subject, workingWeekdays, context),
       [event, reset, subject, workingWeekdays],
     ),
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { BackupCard } from '../components/backup/BackupCard';
+import { ExportRow } from '../components/backup/ExportRow';
 import { RestoreSheet } from '../components/backup/RestoreSheet';
 import { Row } from '../components/common/Row';
 import { Screen } from '../components/common/Screen';
@@ -12,16 +13,11 @@ import type { PickedFile } from '../services/filePicker/FilePicker';
 import { createCsvFile, createIcsFile } from '../stores/transfer/exportActions';
 
 export function BackupScreen() {
-  const stores = useStores();
-  const { filePicker, fileSharing } = stores.services;
+  const { filePicker } = useStores().services;
   const { t } = useLocale();
   const eventCount = useRecords(({ active }) => active.event.size);
-  const exportAction = useAction('backup.exportFailed');
   const pickAction = useAction('import.errors.unreadable');
   const [backupFile, setBackupFile] = useState<PickedFile | null>(null);
-
-  const shareExport = (createFile: typeof createIcsFile) =>
-    exportAction.runAction(() => fileSharing.shareFile(createFile(stores)));
 
   return (
     <Screen title={t('backup.title')}>
@@ -36,15 +32,15 @@ export function BackupScreen() {
       </Section>
       {eventCount > 0 && (
         <Section title={t('backup.exportSection')}>
-          <Row
+          <ExportRow
             icon="calendar-outline"
             label={t('import.calendarFile')}
-            onPress={() => shareExport(createIcsFile)}
+            createFile={createIcsFile}
           />
-          <Row
+          <ExportRow
             icon="grid-outline"
             label={t('import.spreadsheetFile')}
-            onPress={() => shareExport(createCsvFile)}
+            createFile={createCsvFile}
           />
         </Section>
       )}

@@ -16,7 +16,7 @@ export function EventInsightsScreen({ route }: ScreenProps<'EventInsights'>) {
         <Screen title={t('tabs.Insights')}>
           <InsightEventCard event={event} />
           {hasInsights ? (
-            <EventInsightSections event={event} />
+            <EventInsightSections key={event.id} event={event} />
           ) : (
             <LockedInsights
               message={t('insights.lockedEventMessage')}

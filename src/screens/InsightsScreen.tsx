@@ -5,6 +5,7 @@ import { StatTile } from '../components/common/StatTile';
 import { CategoriesCard } from '../components/insights/CategoriesCard';
 import { CountUpsCard } from '../components/insights/CountUpsCard';
 import { DensityCard } from '../components/insights/DensityCard';
+import { InsightsSpinner } from '../components/insights/InsightsSpinner';
 import { LockedInsights } from '../components/insights/LockedInsights';
 import { MonthsCard } from '../components/insights/MonthsCard';
 import { DENSITY_WEEK_COUNT, UPCOMING_DAY_COUNT } from '../domain/insights/overview';
@@ -14,7 +15,10 @@ import { spacing } from '../theme/tokens';
 
 function OverviewCharts() {
   const { t, formatNumber } = useLocale();
-  const { months, weeks, upcomingCount, countUps, categories } = useOverview();
+  const overview = useOverview();
+  if (!overview) return <InsightsSpinner />;
+
+  const { months, weeks, upcomingCount, countUps, categories } = overview;
   const longestDays = countUps[0]?.days ?? 0;
   return (
     <>

@@ -10,6 +10,7 @@ import { Row } from '../common/Row';
 import { Section, SectionBlock } from '../common/Section';
 import { CATEGORY_ICONS } from '../event/categoryIcons';
 import { EventTotals } from './EventTotals';
+import { InsightsSpinner } from './InsightsSpinner';
 import { StreaksCard } from './StreaksCard';
 
 export function EventInsightSections({ event }: { event: EventRecord }) {
@@ -17,8 +18,9 @@ export function EventInsightSections({ event }: { event: EventRecord }) {
   const locale = useLocale();
   const { t, formatDate } = locale;
   const insights = useEventInsights(event);
-  const { milestones, nextOccurrences, nearbyEvents } = insights;
+  if (!insights) return <InsightsSpinner />;
 
+  const { milestones, nextOccurrences, nearbyEvents } = insights;
   return (
     <>
       <EventTotals {...insights} />

@@ -41,10 +41,10 @@ describe.each([
   ['.ics', writeEventIcs],
   ['.csv', (event) => writeCsv([event])],
 ])('%s', (_format, writeEvent) => {
-  test('importing an export gives the same event', () => {
-    fc.assert(
-      fc.property(eventArbitrary, (fields) => {
-        expect(parseFile(writeEvent(buildEvent(fields))).drafts).toMatchObject([
+  test('importing an export gives the same event', async () => {
+    await fc.assert(
+      fc.asyncProperty(eventArbitrary, async (fields) => {
+        expect(parseFile(await writeEvent(buildEvent(fields))).drafts).toMatchObject([
           { ...fields, notices: [] },
         ]);
       }),
@@ -52,15 +52,19 @@ describe.each([
     );
   });
 
-  test('an unknown year stays unknown', () => {
+  test('an unknown year stays unknown', async () => {
     const event = buildEvent({ allDay: true, repeat: 'yearly', yearUnknown: true });
-    expect(parseFile(writeEvent(event)).drafts[0].yearUnknown).toBe(true);
+    expect(parseFile(await writeEvent(event)).drafts[0].yearUnknown).toBe(true);
   });
 });
 
-test.each(['=SUM(A1)', '+1', '-1', '@home'])('the title %s is text in a spreadsheet', (title) => {
-  expect(writeCsv([buildEvent({ title })]).split('\r\n')[1]).toMatch(`"'${title}",`);
-});
+test.each(['=SUM(A1)', '+1', '-1', '@home'])(
+  'the title %s is text in a spreadsheet',
+  async (title) => {
+    const text = await writeCsv([buildEvent({ title })]);
+    expect(text.split('\r\n')[1]).toMatch(`"'${title}",`);
+  },
+);
 
 test('no .ics line exceeds 75 octets', () => {
   const lines = writeEventIcs(buildEvent({ notes: 'é語🎂'.repeat(100) })).split('\r\n');

@@ -1,4 +1,5 @@
 import { DAY_MS, floorToDay, getOffsetMs, MINUTE_MS } from '../time/localTime';
+import type { PausableTask } from '../timeSlicing';
 import { formatIcsDateTime } from './icsText';
 
 const WEEK_MS = 7 * DAY_MS;
@@ -36,12 +37,13 @@ function writeObservance(localStartMs: number, fromOffsetMs: number, toOffsetMs:
 }
 
 /** The lines of a VTIMEZONE with each transition from a year before `nowMs` to ten years after. */
-export function writeIcsTimeZone(timeZone: string, nowMs: number): string[] {
+export function* writeIcsTimeZone(timeZone: string, nowMs: number): PausableTask<string[]> {
   const startMs = floorToDay(nowMs) - PAST_WEEK_COUNT * WEEK_MS;
   const initialOffsetMs = getOffsetMs(startMs, timeZone);
   const lines = writeObservance(FIRST_OBSERVANCE_MS, initialOffsetMs, initialOffsetMs);
 
   for (let weekIndex = 0; weekIndex < PAST_WEEK_COUNT + FUTURE_WEEK_COUNT; weekIndex += 1) {
+    yield 1;
     const weekStartMs = startMs + weekIndex * WEEK_MS;
     const fromOffsetMs = getOffsetMs(weekStartMs, timeZone);
     const toOffsetMs = getOffsetMs(weekStartMs + WEEK_MS, timeZone);

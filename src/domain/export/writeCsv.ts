@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { getOccurrence } from '../occurrences';
 import type { EventContent } from '../records/event';
 import { toDate, toTime } from '../time/calendar';
+import { mapInSlices } from '../timeSlicing';
 
 const FIELDS = [
   'Title',
@@ -39,7 +40,11 @@ function writeRow(event: EventContent): string[] {
 }
 
 /** A cell that a spreadsheet would evaluate as a formula is prefixed with an apostrophe. */
-export function writeCsv(events: EventContent[]): string {
-  const table = { fields: FIELDS, data: events.map(writeRow) };
-  return `${BYTE_ORDER_MARK}${Papa.unparse(table, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+function writeLine(cells: string[]): string {
+  return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+export async function writeCsv(events: EventContent[]): Promise<string> {
+  const lines = await mapInSlices(events, (event) => writeLine(writeRow(event)));
+  return `${BYTE_ORDER_MARK}${writeLine(FIELDS)}${lines.join('')}`;
 }

@@ -1,6 +1,7 @@
 import { getOccurrence } from '../occurrences';
 import type { EventDraft, EventSchedule } from '../records/event';
 import { DAY_MS } from '../time/localTime';
+import { createMapTask, type PausableTask, runToCompletion } from '../timeSlicing';
 import { escapeIcsText, foldIcsLine, formatIcsDateTime } from './icsText';
 import { writeIcsTimeZone } from './icsTimeZone';
 
@@ -82,17 +83,23 @@ function writeEvent(event: IcsEvent, nowMs: number): string[] {
   ];
 }
 
+function joinLines(lines: string[]): string {
+  return lines.map((line) => `${foldIcsLine(line)}\r\n`).join('');
+}
+
+export function* createIcsTask(events: IcsEvent[], nowMs: number): PausableTask<string> {
+  const timeZones = new Set<string>();
+  const eventTexts = yield* createMapTask(events, (event) => {
+    if (needsTimeZone(event)) timeZones.add(getStart(event).timeZone);
+    return joinLines(writeEvent(event, nowMs));
+  });
+
+  const header = ['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Yonday//Yonday//EN'];
+  for (const timeZone of timeZones) header.push(...(yield* writeIcsTimeZone(timeZone, nowMs)));
+  return `${joinLines(header)}${eventTexts.join('')}${joinLines(['END:VCALENDAR'])}`;
+}
+
 /** Returns an RFC 5545 calendar. */
 export function writeIcs(events: IcsEvent[], nowMs: number): string {
-  const timeZones = new Set(events.filter(needsTimeZone).map((event) => getStart(event).timeZone));
-  return [
-    'BEGIN:VCALENDAR',
-    'VERSION:2.0',
-    'PRODID:-//Yonday//Yonday//EN',
-    ...[...timeZones].flatMap((timeZone) => writeIcsTimeZone(timeZone, nowMs)),
-    ...events.flatMap((event) => writeEvent(event, nowMs)),
-    'END:VCALENDAR',
-  ]
-    .map((line) => `${foldIcsLine(line)}\r\n`)
-    .join('');
+  return runToCompletion(createIcsTask(events, nowMs));
 }

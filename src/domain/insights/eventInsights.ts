@@ -7,6 +7,7 @@ import type { EventRecord } from '../records/recordTypes';
 import { getCounterSchedule, getStreakSummary } from '../resets';
 import { addLocalDays, getDateAt, toDate } from '../time/calendar';
 import { getLocalDayMs, HOUR_MS } from '../time/localTime';
+import { createMapTask, type PausableTask } from '../timeSlicing';
 import { countWorkingDays } from '../units';
 import {
   type InsightContext,
@@ -50,23 +51,24 @@ function listMilestones(schedule: EventSchedule, { nowMs, deviceTimeZone }: Insi
   );
 }
 
-function listNearbyEvents(
+function* listNearbyEvents(
   tables: InsightTables,
   eventId: string,
   occurrence: Occurrence,
   deviceTimeZone: string,
-): EventInsights['nearbyEvents'] {
+): PausableTask<EventInsights['nearbyEvents']> {
   const centerDayMs = getLocalDayMs(occurrence.instantMs, deviceTimeZone);
   const startDayMs = addLocalDays(centerDayMs, -NEARBY_DAY_COUNT);
   const endDayMs = addLocalDays(centerDayMs, NEARBY_DAY_COUNT + 1);
-  return listUnarchivedEvents(tables)
-    .filter(({ id }) => id !== eventId)
-    .flatMap((event) =>
-      listOccurrenceDays(event, startDayMs, endDayMs, deviceTimeZone).map((dayMs) => ({
-        event,
-        dayMs,
-      })),
-    )
+  const otherEvents = listUnarchivedEvents(tables).filter(({ id }) => id !== eventId);
+  const occurrencesByEvent = yield* createMapTask(otherEvents, (event) =>
+    listOccurrenceDays(event, startDayMs, endDayMs, deviceTimeZone).map((dayMs) => ({
+      event,
+      dayMs,
+    })),
+  );
+  return occurrencesByEvent
+    .flat()
     .sort(
       (first, second) => Math.abs(first.dayMs - centerDayMs) - Math.abs(second.dayMs - centerDayMs),
     )
@@ -74,12 +76,12 @@ function listNearbyEvents(
     .sort((first, second) => first.dayMs - second.dayMs);
 }
 
-export function getEventInsights(
+export function* createEventInsightsTask(
   tables: InsightTables,
   event: EventRecord,
   workingWeekdays: number[],
   context: InsightContext,
-): EventInsights {
+): PausableTask<EventInsights> {
   const { nowMs, deviceTimeZone } = context;
   const resets = getEventChildren(tables, 'reset', event.id);
   const schedule = getCounterSchedule(event, resets);
@@ -114,6 +116,6 @@ export function getEventInsights(
       { length: event.repeat === 'none' ? 0 : REPEAT_COUNT },
       (_, offset) => getOccurrence(event, next.index + offset, deviceTimeZone),
     ),
-    nearbyEvents: listNearbyEvents(tables, event.id, next, deviceTimeZone),
+    nearbyEvents: yield* listNearbyEvents(tables, event.id, next, deviceTimeZone),
   };
 }

@@ -1,8 +1,9 @@
 import { TEST_NOW } from '../../../tests/support/testServices';
 import { buildEvent } from '../../../tests/support/testStores';
 import { toDate } from '../time/calendar';
-import { getEventInsights } from './eventInsights';
-import { getOverview } from './overview';
+import { runToCompletion } from '../timeSlicing';
+import { createEventInsightsTask } from './eventInsights';
+import { createOverviewTask } from './overview';
 
 const CONTEXT = { nowMs: Date.parse(TEST_NOW), deviceTimeZone: 'Europe/Berlin', firstWeekday: 1 };
 const HABIT = { targetAt: '2026-01-01T11:00:00.000Z', mode: 'countup' };
@@ -17,12 +18,16 @@ function buildTables(events, resetInstants = []) {
   };
 }
 
+const getOverview = (tables, context) => runToCompletion(createOverviewTask(tables, context));
+
 const getMonthCounts = (events) =>
   getOverview(buildTables(events), CONTEXT).months.map(({ count }) => count);
 
 function getFirstEventInsights(events, resetInstants) {
   const tables = buildTables(events, resetInstants);
-  return getEventInsights(tables, tables.event.get('0'), [1, 2, 3, 4, 5], CONTEXT);
+  return runToCompletion(
+    createEventInsightsTask(tables, tables.event.get('0'), [1, 2, 3, 4, 5], CONTEXT),
+  );
 }
 
 describe('overview', () => {

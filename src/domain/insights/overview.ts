@@ -5,6 +5,7 @@ import type { EventRecord } from '../records/recordTypes';
 import { canCountUp, getStreakSummary } from '../resets';
 import { addLocalDays, addLocalMonths, getWeekday } from '../time/calendar';
 import { getLocalDayMs, toInstantMs } from '../time/localTime';
+import { createMapTask, type PausableTask } from '../timeSlicing';
 
 const MONTH_COUNT = 12;
 export const DENSITY_WEEK_COUNT = 16;
@@ -54,13 +55,16 @@ export function listOccurrenceDays(
   }
 }
 
-function rankCountUps(tables: InsightTables, { nowMs, deviceTimeZone }: InsightContext) {
-  return listUnarchivedEvents(tables)
-    .filter(canCountUp)
-    .map((event) => {
-      const resets = getEventChildren(tables, 'reset', event.id);
-      return { event, days: getStreakSummary(event, resets, nowMs, deviceTimeZone).bestDays };
-    })
+function* rankCountUps(
+  tables: InsightTables,
+  { nowMs, deviceTimeZone }: InsightContext,
+): PausableTask<Overview['countUps']> {
+  const events = listUnarchivedEvents(tables).filter(canCountUp);
+  const countUps = yield* createMapTask(events, (event) => {
+    const resets = getEventChildren(tables, 'reset', event.id);
+    return { event, days: getStreakSummary(event, resets, nowMs, deviceTimeZone).bestDays };
+  });
+  return countUps
     .filter(({ days }) => days > 0)
     .sort((first, second) => second.days - first.days)
     .slice(0, RANKED_COUNT_UP_COUNT);
@@ -76,10 +80,10 @@ function countCategories(events: EventRecord[]): Overview['categories'] {
 }
 
 /** Archived events are excluded. `firstWeekday` is 1 (Monday) to 7. */
-export function getOverview(
+export function* createOverviewTask(
   tables: InsightTables,
   context: InsightContext & { firstWeekday: number },
-): Overview {
+): PausableTask<Overview> {
   const { nowMs, deviceTimeZone, firstWeekday } = context;
   const events = listUnarchivedEvents(tables);
   const todayMs = getLocalDayMs(nowMs, deviceTimeZone);
@@ -88,10 +92,11 @@ export function getOverview(
   const endMs = addLocalMonths(firstMonthMs, MONTH_COUNT);
 
   const countsByDay = new Map<number, number>();
-  for (const event of events) {
+  for (const [index, event] of events.entries()) {
     for (const dayMs of listOccurrenceDays(event, firstMonthMs, endMs, deviceTimeZone)) {
       countsByDay.set(dayMs, (countsByDay.get(dayMs) ?? 0) + 1);
     }
+    yield index / events.length;
   }
   const countOccurrences = (startDayMs: number, endDayMs: number) =>
     [...countsByDay]
@@ -115,7 +120,7 @@ export function getOverview(
     months,
     weeks,
     upcomingCount: countOccurrences(todayMs, addLocalDays(todayMs, UPCOMING_DAY_COUNT)),
-    countUps: rankCountUps(tables, context),
+    countUps: yield* rankCountUps(tables, context),
     categories: countCategories(events),
   };
 }

@@ -6,11 +6,16 @@ import {
   writeBackup,
 } from '../../domain/backup/writeBackup';
 import { writeCsv } from '../../domain/export/writeCsv';
-import { writeIcs } from '../../domain/export/writeIcs';
+import { createIcsTask } from '../../domain/export/writeIcs';
 import { getEventChildren } from '../../domain/records/recordTables';
 import { getPhotoPaths } from '../../domain/records/recordTypes';
 import { getDateAt, getMinuteOfDay } from '../../domain/time/calendar';
-import { mapInSlices, type ProgressListener, scaleProgress } from '../../domain/timeSlicing';
+import {
+  mapInSlices,
+  type ProgressListener,
+  runInSlices,
+  scaleProgress,
+} from '../../domain/timeSlicing';
 import type { SharedFile } from '../../services/fileSharing/FileSharing';
 import type { CoreStores } from '../Stores';
 
@@ -51,10 +56,10 @@ export async function createBackupFile(
   return { file, missingPhotoCount: paths.length - photos.length };
 }
 
-export function createIcsFile(stores: CoreStores): SharedFile {
+export async function createIcsFile(stores: CoreStores): Promise<SharedFile> {
   const { active } = stores.records.getState();
   const allDayMinute = getMinuteOfDay(stores.settings.getState().allDayReminderTime);
-  const events = [...active.event.values()].map((event) => ({
+  const events = await mapInSlices([...active.event.values()], (event) => ({
     ...event,
     alarmOffsets: getEventChildren(active, 'reminder', event.id)
       .filter(({ enabled }) => enabled)
@@ -64,15 +69,15 @@ export function createIcsFile(stores: CoreStores): SharedFile {
     name: getFileName(stores, '.ics'),
     mimeType: 'text/calendar',
     typeIdentifier: 'com.apple.ical.ics',
-    content: writeIcs(events, stores.clock.getNowMs()),
+    content: await runInSlices(createIcsTask(events, stores.clock.getNowMs())),
   };
 }
 
-export function createCsvFile(stores: CoreStores): SharedFile {
+export async function createCsvFile(stores: CoreStores): Promise<SharedFile> {
   return {
     name: getFileName(stores, '.csv'),
     mimeType: 'text/csv',
     typeIdentifier: 'public.comma-separated-values-text',
-    content: writeCsv([...stores.records.getState().active.event.values()]),
+    content: await writeCsv([...stores.records.getState().active.event.values()]),
   };
 }

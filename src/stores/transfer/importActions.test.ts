@@ -65,7 +65,8 @@ test.each([
   await addEvent(stores);
   await addEvent(stores, { allDay: true, timeZone: 'Asia/Tokyo', repeat: 'yearly' });
   await addEvent(stores, { title: 'Birthday', allDay: true, repeat: 'yearly', yearUnknown: true });
-  expect((await previewText(stores, createFile(stores).content)).drafts).toEqual([]);
+  const { content } = await createFile(stores);
+  expect((await previewText(stores, content)).drafts).toEqual([]);
 });
 
 test('an all-day reminder is exported at the time chosen in Settings', async () => {
@@ -73,7 +74,7 @@ test('an all-day reminder is exported at the time chosen in Settings', async () 
   const eventId = await addEvent(stores, { allDay: true });
   const content = { eventId, offsetMinutes: 1440, soundId: null, enabled: true };
   await stores.records.getState().save([{ type: 'reminder', id: 'reminder', content }]);
-  expect(createIcsFile(stores).content).toContain('TRIGGER:-PT900M');
+  expect((await createIcsFile(stores)).content).toContain('TRIGGER:-PT900M');
 });
 
 test('a file over 20 MB is refused without being read', async () => {

@@ -54,6 +54,20 @@ test('an event is upcoming again after the clock is set back', () => {
   expect(listIds(TABLES, { filter: 'past' }, Date.parse('2026-06-01'))).toEqual(['lastYear']);
 });
 
+test('all-day events on 600 consecutive dates need fewer than 200 Intl calls', () => {
+  const events = Array.from({ length: 600 }, (_, index) => ({
+    allDay: true,
+    targetAt: new Date(Date.UTC(2040, 0, 1 + index)).toISOString(),
+  }));
+  const tables = createTables({ ...events });
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+
+  listIds(tables, {});
+
+  expect(formatToParts.mock.calls.length).toBeLessThan(200);
+  formatToParts.mockRestore();
+});
+
 test('a move puts the event at the index of its target, whatever the gaps', () => {
   const sortIndexes = fc.array(fc.integer({ min: 0, max: 6 }), { minLength: 1, maxLength: 8 });
   fc.assert(

@@ -1,10 +1,12 @@
 import { getCountedOccurrence } from './counter';
 import { getOccurrenceEndMs } from './occurrences';
+import type { EventSchedule } from './records/event';
 import { getEventChildren, type RecordTables } from './records/recordTables';
 import type { EventRecord } from './records/recordTypes';
 import { getCounterSchedule } from './resets';
 import { createSearchMatcher, normalizeSearchText } from './searchText';
 import type { Settings } from './settings';
+import { floorToSecond } from './time/localTime';
 
 export const EVENT_FILTERS = ['all', 'upcoming', 'past', 'archived'] as const;
 
@@ -38,6 +40,16 @@ interface DatePosition {
 const datePositions = new WeakMap<EventRecord, DatePosition>();
 const searchTexts = new WeakMap<EventRecord, string>();
 
+function getCountedInterval(schedule: EventSchedule, nowMs: number, deviceTimeZone: string) {
+  // A fixed instant needs no UTC offset, and offsets are most of the cost of a launch.
+  if (!schedule.allDay && schedule.repeat === 'none') {
+    const targetMs = floorToSecond(Date.parse(schedule.targetAt));
+    return { startMs: targetMs, endMs: targetMs };
+  }
+  const occurrence = getCountedOccurrence(schedule, nowMs, deviceTimeZone);
+  return { startMs: occurrence.instantMs, endMs: getOccurrenceEndMs(occurrence, schedule) };
+}
+
 function getDatePosition(
   event: EventRecord,
   tables: ListTables,
@@ -55,14 +67,13 @@ function getDatePosition(
     return cached;
   }
 
-  const occurrence = getCountedOccurrence(schedule, nowMs, deviceTimeZone);
-  const occurrenceEndMs = getOccurrenceEndMs(occurrence, schedule);
+  const { startMs, endMs } = getCountedInterval(schedule, nowMs, deviceTimeZone);
   const position = {
     event,
-    occurrenceMs: occurrence.instantMs,
-    isUpcoming: occurrenceEndMs > nowMs,
+    occurrenceMs: startMs,
+    isUpcoming: endMs > nowMs,
     computedAtMs: nowMs,
-    endMs: occurrenceEndMs > nowMs ? occurrenceEndMs : Infinity,
+    endMs: endMs > nowMs ? endMs : Infinity,
     targetAt: schedule.targetAt,
     deviceTimeZone,
   };

@@ -25,6 +25,13 @@ test.each([
     '1960-01-01T00:44:30.000Z',
   ],
   [
+    'daylight saving can last less than a week',
+    '2000-10-11',
+    '12:00',
+    'America/Recife',
+    '2000-10-11T14:00:00.000Z',
+  ],
+  [
     'a skipped date becomes the next',
     '2011-12-30',
     '12:00',

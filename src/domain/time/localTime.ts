@@ -1,3 +1,4 @@
+import { format } from 'date-fns-tz/format';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
 // A "local" millisecond value is a wall-clock reading encoded as if it were UTC. Calendar
@@ -16,26 +17,47 @@ export function floorToDay(ms: number): number {
   return Math.floor(ms / DAY_MS) * DAY_MS;
 }
 
+/** Every UTC offset since this instant is a whole number of minutes. */
+const WHOLE_MINUTE_OFFSETS_MS = Date.UTC(1972, 1, 1);
+
+/** Shorter than the closest pair of transitions in a zone: 6.96 days, in America/Recife in 2000. */
+const OFFSET_INTERVAL_MS = 6 * DAY_MS;
+
 /** The only source of UTC offsets. Throws a RangeError if the platform lacks `timeZone`. */
 export function readOffsetMs(instantMs: number, timeZone: string): number {
-  const text = formatInTimeZone(instantMs, timeZone, 'xxx:ss');
+  const instant = new Date(instantMs);
+  // 'xxx' truncates offsets such as Monrovia's -00:44:30. The local seconds supply the rest, at the
+  // cost of a second Intl call.
+  const text =
+    instantMs < WHOLE_MINUTE_OFFSETS_MS
+      ? formatInTimeZone(instant, timeZone, 'xxx:ss')
+      : format(instant, 'xxx', { timeZone });
   const sign = text.startsWith('-') ? -1 : 1;
-  const [hours = 0, minutes = 0, localSeconds = 0] = text.slice(1).split(':').map(Number);
-  // 'xxx' truncates offsets such as Monrovia's -00:44:30, so the local seconds supply the rest.
-  const seconds = (sign * (localSeconds - new Date(instantMs).getUTCSeconds()) + 60) % 60;
+  const utcSeconds = instant.getUTCSeconds();
+  const [hours = 0, minutes = 0, localSeconds = utcSeconds] = text.slice(1).split(':').map(Number);
+  const seconds = (sign * (localSeconds - utcSeconds) + 60) % 60;
   return sign * (hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS);
 }
 
-const midnightOffsets = new Map<string, number>();
+const cachedOffsets = new Map<string, number>();
 
-function getMidnightOffsetMs(utcMidnightMs: number, timeZone: string): number {
-  const cacheKey = `${timeZone} ${utcMidnightMs}`;
-  const offsetMs = midnightOffsets.get(cacheKey) ?? readOffsetMs(utcMidnightMs, timeZone);
-  midnightOffsets.set(cacheKey, offsetMs);
+function readCachedOffsetMs(instantMs: number, timeZone: string): number {
+  const cacheKey = `${timeZone} ${instantMs}`;
+  const offsetMs = cachedOffsets.get(cacheKey) ?? readOffsetMs(instantMs, timeZone);
+  cachedOffsets.set(cacheKey, offsetMs);
   return offsetMs;
 }
 
-/** Cached by UTC day, because Intl is slow on Hermes. Only a day with a transition is uncached. */
+/** The midnights of an interval without a transition share the two reads at its ends. */
+function getMidnightOffsetMs(utcMidnightMs: number, timeZone: string): number {
+  const startMs = Math.floor(utcMidnightMs / OFFSET_INTERVAL_MS) * OFFSET_INTERVAL_MS;
+  const startOffsetMs = readCachedOffsetMs(startMs, timeZone);
+  return startOffsetMs === readCachedOffsetMs(startMs + OFFSET_INTERVAL_MS, timeZone)
+    ? startOffsetMs
+    : readCachedOffsetMs(utcMidnightMs, timeZone);
+}
+
+/** Cached, because Intl is slow on Hermes. Only a day with a transition is uncached. */
 export function getOffsetMs(instantMs: number, timeZone: string): number {
   const dayStartMs = floorToDay(instantMs);
   const startOffsetMs = getMidnightOffsetMs(dayStartMs, timeZone);

@@ -5,6 +5,7 @@ const LEGACY_TIME_ZONES: Record<string, string> = {
   'America/Ciudad_Juarez': 'America/Denver',
   'America/Coyhaique': 'America/Punta_Arenas',
   'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
   'Asia/Yangon': 'Asia/Rangoon',
   'Europe/Kyiv': 'Europe/Kiev',
   'Pacific/Kanton': 'Pacific/Enderbury',

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { getCalendars } from 'expo-localization';
@@ -26,7 +27,9 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('expo-image', () => ({ Image: { generateBlurhashAsync: async () => '00TI:j' } }));
+jest.mock('expo-image', () => ({
+  Image: { generateBlurhashAsync: jest.fn(async () => '00TI:j') },
+}));
 jest.mock('expo-file-system', () => {
   const files = new Map();
   class Entry {
@@ -114,6 +117,18 @@ test('connectivity is detected without a request to a third party', () => {
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
+test('a listener is called each minute, so that it notices a change of time zone', () => {
+  jest.useFakeTimers();
+  const listener = jest.fn();
+  const unsubscribe = createPhoneDevice().subscribe(listener);
+
+  jest.advanceTimersByTime(60_000);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  unsubscribe();
+  jest.useRealTimers();
+});
+
 describe('a picked photo', () => {
   async function pickPhoto() {
     new File('original.heic').write('pixels and location');
@@ -125,7 +140,15 @@ describe('a picked photo', () => {
       return { uri: 'scaled.jpg' };
     }
     const context = { resize: jest.fn(), renderAsync: async () => ({ saveAsync }) };
-    ImageManipulator.manipulate.mockReturnValue(context);
+    async function saveThumbnail() {
+      new File('thumbnail.jpg').write('pixels');
+      return { uri: 'thumbnail.jpg' };
+    }
+    const thumbnailContext = {
+      resize: () => thumbnailContext,
+      renderAsync: async () => ({ saveAsync: saveThumbnail }),
+    };
+    ImageManipulator.manipulate.mockReturnValueOnce(context).mockReturnValueOnce(thumbnailContext);
     const [photo] = await phonePhotoPicker.pickPhotos(1);
     return { photo, context };
   }
@@ -142,12 +165,16 @@ describe('a picked photo', () => {
     expect((await pickPhoto()).photo.averageColor).toBe('#ff0000');
   });
 
+  test('reaches the image cache only as a thumbnail', async () => {
+    await pickPhoto();
+
+    expect(Image.generateBlurhashAsync).toHaveBeenLastCalledWith('thumbnail.jpg', [1, 1]);
+  });
+
   test('leaves no unencrypted copy', async () => {
     await pickPhoto();
 
-    expect([new File('original.heic').exists, new File('scaled.jpg').exists]).toEqual([
-      false,
-      false,
-    ]);
+    const names = ['original.heic', 'scaled.jpg', 'thumbnail.jpg'];
+    expect(names.filter((name) => new File(name).exists)).toEqual([]);
   });
 });

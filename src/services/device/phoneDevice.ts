@@ -7,6 +7,9 @@ import type { Device, DeviceSettings } from './Device';
 /** expo-localization numbers the weekdays from Sunday. */
 const EXPO_MONDAY = 2;
 
+/** Android reports no change of time zone to expo-localization while the app is open. */
+const POLL_INTERVAL_MS = 60_000;
+
 function getSettings(): DeviceSettings {
   const [calendar] = getCalendars();
   return {
@@ -33,7 +36,9 @@ export function createPhoneDevice(): Device {
         isOnline = isConnected !== false;
         listener();
       });
+      const pollTimer = setInterval(listener, POLL_INTERVAL_MS);
       return () => {
+        clearInterval(pollTimer);
         appStateSubscription.remove();
         unsubscribeFromNetwork();
       };

@@ -92,6 +92,36 @@ test('starting again keeps the corrupt file under another name', async () => {
   ]);
 });
 
+describe('starting again with a key that cannot be decrypted', () => {
+  async function startAgainWithoutKey(services) {
+    jest.spyOn(services.keychain, 'get').mockImplementation(async (name) => {
+      if (name === 'databaseKey') throw new Error('Could not decrypt the value');
+      return services.keychain.secrets.get(name) ?? null;
+    });
+    const launch = await launchAgain(services);
+    await launch.getState().startAgain();
+    return launch;
+  }
+
+  test('gives a database that survives a restart', async () => {
+    const services = await createPhoneWithEvent();
+    const launch = await startAgainWithoutKey(services);
+
+    await addEvent(launch.getState().stores, { id: 'party', title: 'New party' });
+
+    expect(getEvent(await launchAgain(services)).title).toBe('New party');
+  });
+
+  test('keeps the key of the archived file', async () => {
+    const services = await createPhoneWithEvent();
+    const hexKey = services.keychain.secrets.get('databaseKey');
+
+    await startAgainWithoutKey(services);
+
+    expect(services.keychain.secrets.get('databaseKey')).toBe(hexKey);
+  });
+});
+
 test('a database from a newer version is refused', async () => {
   const services = await createPhoneWithEvent();
   services.databaseFile.sqlite.pragma(`user_version = ${MIGRATIONS.length + 1}`);

@@ -7,6 +7,8 @@ import {
 import type { Services } from '../services/Services';
 
 const KEYCHAIN_ENTRY = 'databaseKey';
+/** Takes precedence. Written when the user starts again while the first entry is unreadable. */
+const REPLACEMENT_KEYCHAIN_ENTRY = 'replacementDatabaseKey';
 
 export type StorageFailure = 'keyUnavailable' | 'newerVersion' | 'unreadable';
 
@@ -18,9 +20,14 @@ export interface Storage {
 
 class KeyUnavailableError extends Error {}
 
+async function readKey({ keychain }: Services): Promise<string | null> {
+  return (await keychain.get(REPLACEMENT_KEYCHAIN_ENTRY)) ?? keychain.get(KEYCHAIN_ENTRY);
+}
+
 /** Creates a key only if there is neither a key nor a database, so that none is overwritten. */
-async function getOrCreateKey({ keychain, databaseFile, cryptography }: Services): Promise<string> {
-  const storedKey = await keychain.get(KEYCHAIN_ENTRY).catch((cause) => {
+async function getOrCreateKey(services: Services): Promise<string> {
+  const { keychain, databaseFile, cryptography } = services;
+  const storedKey = await readKey(services).catch((cause) => {
     throw new KeyUnavailableError(`Cannot read keychain entry ${KEYCHAIN_ENTRY}`, { cause });
   });
   if (storedKey !== null) return storedKey;
@@ -46,11 +53,19 @@ export async function openStorage(services: Services): Promise<Storage> {
   }
 }
 
-/** Renames the database and the photos. Nothing is deleted, and an existing key stays in use. */
+/** Renames the database and the photos. Nothing is deleted, and a readable key stays in use. */
 export async function archiveStorage(services: Services): Promise<void> {
   const suffix = `archived-${services.device.getNowMs()}`;
   await services.photoDirectory.archive(suffix);
   await services.databaseFile.archive(suffix);
+  try {
+    await readKey(services);
+  } catch {
+    await services.keychain.set(
+      REPLACEMENT_KEYCHAIN_ENTRY,
+      await services.cryptography.createKey(),
+    );
+  }
 }
 
 export function getStorageFailure(error: unknown): StorageFailure {

@@ -1,5 +1,11 @@
 import { buildEvent } from '../../tests/support/testStores';
-import { getChangedFields, getEventFormErrors, toEventContent, toEventForm } from './eventForm';
+import {
+  getChangedFields,
+  getDefaultStartDate,
+  getEventFormErrors,
+  toEventContent,
+  toEventForm,
+} from './eventForm';
 
 const ZONE = 'Europe/Berlin';
 
@@ -39,4 +45,19 @@ test.each([
   [{ startDate: '2027-01-23' }, { startDate: 'startNotBefore' }],
 ])('form errors, case %#', (changes, expected) => {
   expect(getEventFormErrors(editEvent(buildEvent(), changes))).toEqual(expected);
+});
+
+test.each([
+  [{ date: '2027-01-22', allDay: true }, '2027-01-10'],
+  [{ date: '2027-01-10', time: '18:00', allDay: false }, '2027-01-10'],
+  [{ date: '2027-01-10', time: '18:00', allDay: true }, '2027-01-09'],
+  [{ date: '1961-02-01', allDay: true }, '1961-01-31'],
+])('on 2027-01-10 the default start date of %j is %s', (form, expected) => {
+  expect(getDefaultStartDate(form, '2027-01-10')).toBe(expected);
+});
+
+test('a count-up has a known year', () => {
+  const birthday = buildEvent({ repeat: 'yearly', yearUnknown: true });
+
+  expect(editEvent(birthday, { mode: 'countup' }).yearUnknown).toBe(false);
 });

@@ -70,6 +70,17 @@ export function toEventForm(
   };
 }
 
+/** A count-up measures from the year, so it needs a known one. */
+export function canYearBeUnknown({ repeat, mode }: EventForm): boolean {
+  return repeat === 'yearly' && mode !== 'countup';
+}
+
+/** `today`, or the day before the event if `today` does not start before it. */
+export function getDefaultStartDate({ date, time, allDay }: EventForm, today: string): string {
+  const isAhead = parseDate(date, allDay ? MIDNIGHT : time) > parseDate(today);
+  return isAhead ? today : toDate(addLocalDays(parseDate(date), -1));
+}
+
 /** Instants that the user did not edit are kept from `original`, to the millisecond. */
 export function toEventContent(
   form: EventForm,
@@ -91,7 +102,7 @@ export function toEventContent(
     ...content,
     // A pasted title can contain line breaks.
     title: form.title.replace(/[\r\n\t]+/g, ' ').trim(),
-    yearUnknown: form.yearUnknown && form.repeat === 'yearly',
+    yearUnknown: form.yearUnknown && canYearBeUnknown(form),
     timeZone: keepsZone ? form.timeZone : timeZone,
     targetAt:
       keepsInstants && isUnchanged('date', 'time')

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { EventForm } from '../../domain/eventForm';
+import { type EventForm, getDefaultStartDate } from '../../domain/eventForm';
 import { CATEGORIES, toKnownCategory } from '../../domain/records/event';
 import { parseDate } from '../../domain/time/calendar';
 import type { UpdateEventForm } from '../../hooks/useEventEditor';
@@ -25,6 +25,8 @@ export function DetailsSection({ values, startDateError, onChange }: DetailsSect
   const today = useToday();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const { startDate } = values;
+  // After a repeat's first occurrence, progress starts at the previous occurrence.
+  const isStartDateUsed = values.repeat === 'none' || values.date >= today;
 
   return (
     <Section title={t('editor.details')}>
@@ -41,9 +43,11 @@ export function DetailsSection({ values, startDateError, onChange }: DetailsSect
         icon="speedometer-outline"
         label={t('editor.showProgress')}
         isOn={startDate !== null}
-        onChange={(isOn) => onChange({ startDate: isOn ? today : null })}
+        onChange={(isOn) =>
+          onChange({ startDate: isOn ? getDefaultStartDate(values, today) : null })
+        }
       />
-      {startDate !== null && (
+      {startDate !== null && (isStartDateUsed || startDateError) && (
         <Row
           icon="flag-outline"
           label={t('editor.startDate')}

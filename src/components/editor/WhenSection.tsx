@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { EventForm } from '../../domain/eventForm';
+import { canYearBeUnknown, type EventForm } from '../../domain/eventForm';
 import { getEventTimeZone } from '../../domain/occurrences';
 import { type EventContent, MODES, REPEATS } from '../../domain/records/event';
 import type { UpdateEventForm } from '../../hooks/useEventEditor';
@@ -61,7 +61,7 @@ export function WhenSection({ values, content, onChange }: WhenSectionProps) {
         getLabel={(repeat) => t(`repeats.${repeat}`)}
         onChange={(repeat) => onChange({ repeat })}
       />
-      {values.repeat === 'yearly' && (
+      {canYearBeUnknown(values) && (
         <SwitchRow
           icon="help"
           label={t('editor.yearUnknown')}

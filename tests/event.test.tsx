@@ -254,6 +254,16 @@ describe('a reset', () => {
     expect(screen.getByText('A long night')).toBeOnTheScreen();
   });
 
+  test('keeps its note when the sheet is closed and opened again', async () => {
+    await openDetail(HABIT);
+    await press('Restart the count');
+    await typeText('Note (optional)', 'A long night');
+
+    await pressAll('Close', 'Restart the count');
+
+    expect(screen.getByDisplayValue('A long night')).toBeOnTheScreen();
+  });
+
   test('is undone from the toast', async () => {
     await openDetail(HABIT);
 

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../components/common/Banner';
 import { Dialog } from '../components/common/Dialog';
 import { IconButton } from '../components/common/IconButton';
-import { Screen } from '../components/common/Screen';
+import { columnStyles, Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { StatTile } from '../components/common/StatTile';
 import { EventGate } from '../components/event/EventGate';
@@ -21,6 +22,7 @@ import { spacing } from '../theme/tokens';
 function ResetHistory({ event }: { event: EventRecord }) {
   const locale = useLocale();
   const { t } = locale;
+  const insets = useSafeAreaInsets();
   const { events } = useStores();
   const { runAction } = useAction();
   const deviceTimeZone = useDevice((device) => device.timeZone);
@@ -50,8 +52,8 @@ function ResetHistory({ event }: { event: EventRecord }) {
     await events.removeReset(resetId);
   }
 
-  return (
-    <Screen title={t('resets.history')}>
+  const header = (
+    <View style={styles.header}>
       <View style={styles.stats}>
         {renderStat(t('resets.best'), bestDays)}
         {renderStat(t('resets.average'), averageDays)}
@@ -62,24 +64,45 @@ function ResetHistory({ event }: { event: EventRecord }) {
       />
       <Section title={event.title}>
         <StreakRow days={currentDays} bestDays={bestDays} caption={t('resets.current')} />
-        {completed.map(({ days, endedBy: { id, resetAt, note } }) => (
-          <StreakRow
-            key={id}
-            days={days}
-            bestDays={bestDays}
-            caption={t('resets.until', { date: formatResetTime(resetAt) })}
-            note={note}
-            trailing={
-              <IconButton
-                icon="arrow-undo-outline"
-                label={t('resets.undoLabel', { date: formatResetTime(resetAt) })}
-                tone="textSecondary"
-                onPress={() => setResetIdToUndo(id)}
-              />
-            }
-          />
-        ))}
       </Section>
+    </View>
+  );
+
+  function renderStreak({ days, endedBy: { id, resetAt, note } }: (typeof completed)[number]) {
+    const date = formatResetTime(resetAt);
+    return (
+      <Section>
+        <StreakRow
+          days={days}
+          bestDays={bestDays}
+          caption={t('resets.until', { date })}
+          note={note}
+          trailing={
+            <IconButton
+              icon="arrow-undo-outline"
+              label={t('resets.undoLabel', { date })}
+              tone="textSecondary"
+              onPress={() => setResetIdToUndo(id)}
+            />
+          }
+        />
+      </Section>
+    );
+  }
+
+  return (
+    <Screen title={t('resets.history')} isScrollable={false}>
+      <FlatList
+        data={completed}
+        keyExtractor={({ endedBy }) => endedBy.id}
+        renderItem={({ item }) => renderStreak(item)}
+        ListHeaderComponent={header}
+        contentContainerStyle={[
+          columnStyles.column,
+          styles.list,
+          { paddingBottom: insets.bottom + spacing.xxl },
+        ]}
+      />
       {resetIdToUndo && (
         <Dialog
           icon="arrow-undo-outline"
@@ -104,5 +127,7 @@ export function ResetHistoryScreen({ route }: ScreenProps<'ResetHistory'>) {
 }
 
 const styles = StyleSheet.create({
+  list: { gap: spacing.sm, paddingTop: spacing.xs },
+  header: { gap: spacing.lg },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

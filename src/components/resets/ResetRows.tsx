@@ -12,6 +12,8 @@ export function ResetRows({ event }: { event: EventRecord }) {
   const { t } = useLocale();
   const { isCountingUp, completed, bestDays, averageDays } = useStreakSummary(event);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Outlives the sheet, which a tap beside the keyboard can close.
+  const [note, setNote] = useState('');
   if (!isCountingUp) return null;
 
   return (
@@ -32,7 +34,14 @@ export function ResetRows({ event }: { event: EventRecord }) {
           onPress={() => navigation.navigate('ResetHistory', { eventId: event.id })}
         />
       )}
-      {isSheetOpen && <ResetSheet event={event} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <ResetSheet
+          event={event}
+          note={note}
+          onNoteChange={setNote}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

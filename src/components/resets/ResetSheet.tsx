@@ -23,10 +23,12 @@ const TIMINGS = ['now', 'earlier'] as const;
 
 interface ResetSheetProps {
   event: EventRecord;
+  note: string;
+  onNoteChange(note: string): void;
   onClose(): void;
 }
 
-export function ResetSheet({ event, onClose }: ResetSheetProps) {
+export function ResetSheet({ event, note, onNoteChange, onClose }: ResetSheetProps) {
   const { t } = useLocale();
   const { events, clock } = useStores();
   const timeZone = useDevice((device) => device.timeZone);
@@ -40,9 +42,18 @@ export function ResetSheet({ event, onClose }: ResetSheetProps) {
     date: getDateAt(clock.getNowMs(), timeZone),
     time: getTimeAt(clock.getNowMs(), timeZone),
   }));
-  const [note, setNote] = useState('');
   const [error, setError] = useState<ResetError | null>(null);
   const isNoteTooLong = countCharacters(note) > MAX_RESET_NOTE_LENGTH;
+
+  function changeTiming(value: typeof timing) {
+    setTiming(value);
+    setError(null);
+  }
+
+  function changeEarlier(changes: Partial<typeof earlier>) {
+    setEarlier({ ...earlier, ...changes });
+    setError(null);
+  }
 
   async function saveReset() {
     const plan = planReset(schedule, timing === 'now' ? null : earlier, clock.getNowMs(), timeZone);
@@ -54,6 +65,7 @@ export function ResetSheet({ event, onClose }: ResetSheetProps) {
       resetAt: plan.resetAt,
       note: note.trim(),
     });
+    onNoteChange('');
     onClose();
     showSuccess(t('resets.done'), {
       label: t('common.undo'),
@@ -71,7 +83,7 @@ export function ResetSheet({ event, onClose }: ResetSheetProps) {
         values={TIMINGS}
         selectedValue={timing}
         getLabel={(value) => t(`resets.timings.${value}`)}
-        onChange={setTiming}
+        onChange={changeTiming}
       />
       {timing === 'earlier' && (
         <Section>
@@ -79,8 +91,8 @@ export function ResetSheet({ event, onClose }: ResetSheetProps) {
             label={t('editor.date')}
             date={earlier.date}
             time={event.allDay ? null : earlier.time}
-            onDateChange={(date) => setEarlier({ ...earlier, date })}
-            onTimeChange={(time) => setEarlier({ ...earlier, time })}
+            onDateChange={(date) => changeEarlier({ date })}
+            onTimeChange={(time) => changeEarlier({ time })}
           />
         </Section>
       )}
@@ -93,7 +105,7 @@ export function ResetSheet({ event, onClose }: ResetSheetProps) {
           isNoteTooLong ? t('editor.errors.tooLong', { max: MAX_RESET_NOTE_LENGTH }) : undefined
         }
         maxCharacterCount={MAX_RESET_NOTE_LENGTH}
-        onChangeText={setNote}
+        onChangeText={onNoteChange}
       />
       <Button
         label={t('resets.confirm')}

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as AppTextModule from '../src/components/common/AppText';
 import * as EventCardModule from '../src/components/event/EventCard';
+import { mockAndroidBack } from './support/androidBack';
 import { advanceTime, applyChange, press, renderApp, typeText } from './support/renderApp';
 import { createTestServices } from './support/testServices';
 import { buildEvent } from './support/testStores';
@@ -52,6 +53,17 @@ describe('the list', () => {
     await typeText('Search events', 'mov');
 
     expect(listCardTitles()).toEqual(['Move']);
+  });
+
+  test('is complete again after Android’s back button closes the search', async () => {
+    await renderApp({ events: [{}, PAST] });
+    const pressAndroidBack = mockAndroidBack();
+    await press('Search events');
+    await typeText('Search events', 'mov');
+
+    await pressAndroidBack();
+
+    expect(listCardTitles()).toEqual(['Trip', 'Move']);
   });
 
   test('is reordered by a screen-reader action', async () => {

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HomeAd } from '../components/ads/HomeAd';
@@ -14,6 +14,7 @@ import { SortButton } from '../components/home/SortButton';
 import { PendingLinksBanner } from '../components/sharing/PendingLinksBanner';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import type { EventFilter } from '../domain/eventList';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useEventList } from '../hooks/useEventList';
 import { useRecords } from '../hooks/useRecords';
 import { useLocale, useSettings } from '../hooks/useStores';
@@ -30,6 +31,9 @@ export function HomeScreen() {
   const eventIds = useEventList({ filter, sortOrder, searchText: searchText ?? '' });
   const isSearching = hasEvents && searchText !== null;
   const emptyReason = searchText ? 'search' : filter;
+  const isFocused = useIsFocused();
+  const closeSearch = useCallback(() => setSearchText(null), []);
+  useAndroidBack(isSearching && isFocused ? closeSearch : undefined);
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, type ViewToken } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, type ViewToken } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { createStore } from 'zustand';
 
@@ -88,6 +88,7 @@ export function EventList({ eventIds, isReorderable }: EventListProps) {
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={updateVisibleIds}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[columnStyles.column, styles.content]}
     />
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { type StoreApi, useStore } from 'zustand';
 
@@ -50,7 +50,10 @@ function StoredEventCard({ event, onStep }: StoredEventCardProps) {
         </>
       )}
       interaction={{
-        onPress: () => navigation.navigate('EventDetail', { eventId: event.id }),
+        onPress() {
+          Keyboard.dismiss();
+          navigation.navigate('EventDetail', { eventId: event.id });
+        },
         ...(onStep && {
           onLongPress() {
             playHaptic('action');

@@ -1,7 +1,6 @@
-import type { Page } from 'playwright-core';
-
 import type { WidgetConfig } from '../../src/domain/records/widgetConfig';
 import { loadSampleEvents, navigate, press, scrollToEnd } from '../support/actions';
+import { setSubscription } from '../support/premium';
 import type { Scene } from '../support/Scene';
 
 const CONFIGS: WidgetConfig[] = (
@@ -21,13 +20,6 @@ const CONFIGS: WidgetConfig[] = (
   showSeconds: size === 'medium',
   listsOtherEvents: true,
 }));
-
-async function setSubscription(page: Page, status: 'active' | 'expired'): Promise<void> {
-  await page.evaluate(async (newStatus) => {
-    yonday.services.billing.setStatus(newStatus);
-    await yonday.stores.entitlement.getState().refresh();
-  }, status);
-}
 
 export const scenes: Scene[] = [
   {

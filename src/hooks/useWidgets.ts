@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useContext, useMemo, useState } from 'react';
 
 import type { WidgetConfig } from '../domain/records/widgetConfig';
 import { floorToDay } from '../domain/time/localTime';
@@ -11,7 +11,7 @@ import type { DisplayContext } from '../stores/widgets/displayedEvent';
 import { usePremiumGate } from './usePremiumGate';
 import { useRecords } from './useRecords';
 import { useDevice, useIsPremium, useLocale, useSettings, useStores } from './useStores';
-import { useTick, useTimedValue } from './useTick';
+import { TickingContext, useTick, useTimedValue } from './useTick';
 
 export function useDisplayContext(): DisplayContext {
   const tables = useRecords(({ active }) => active);
@@ -32,9 +32,18 @@ export function useWidgetConfigs(): WidgetConfig[] {
   return useMemo(() => listWidgetConfigs({ event, widgetConfig }), [event, widgetConfig]);
 }
 
+/** Keeps its value on an unfocused screen, so that a save elsewhere does not wait for a timeline. */
+function useFocusedDisplayContext(): DisplayContext {
+  const context = useDisplayContext();
+  const isFocused = useContext(TickingContext);
+  const [focusedContext, setFocusedContext] = useState(context);
+  if (isFocused && focusedContext !== context) setFocusedContext(context);
+  return focusedContext;
+}
+
 /** The snapshot that the widget store writes for `configs`, which must be memoized. */
 export function useWidgetSnapshot(configs: WidgetConfig[]): SnapshotBuild {
-  const context = useDisplayContext();
+  const context = useFocusedDisplayContext();
   const todayMs = useTick(floorToDay);
   return useMemo(() => buildSnapshot(context, configs, todayMs), [context, configs, todayMs]);
 }

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { setPremium } from '../support/premium';
 import { advanceTime, press, renderApp, typeText } from '../support/renderApp';
+import { addEvent } from '../support/testStores';
 import { buildWidgetConfig } from '../support/widgetFixtures';
 
 const EVENTS = [
@@ -79,6 +80,17 @@ describe('Widgets Setup', () => {
     await advanceTime(5000);
 
     expect(screen.getByText('2:59:55', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('rebuilds the preview of an edited event only when its tab is focused again', async () => {
+    const app = await openWidgets([buildWidgetConfig('a')]);
+    await app.navigate('Tabs', { screen: 'Home' });
+    await act(() => addEvent(app.stores, { id: 'a', title: 'Lisbon' }));
+    expect(screen.queryByLabelText(/^Lisbon, Small/, HIDDEN)).toBeNull();
+
+    await app.navigate('Tabs', { screen: 'Widgets' });
+
+    expect(screen.getByLabelText(/^Lisbon, Small/)).toBeOnTheScreen();
   });
 
   test('shows Upgrade on the third widget after a lapse', async () => {

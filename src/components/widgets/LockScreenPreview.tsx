@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { floorToDay, MINUTE_MS, toLocalMs } from '../../domain/time/localTime';
+import { floorToDay, HOUR_MS, MINUTE_MS, toLocalMs } from '../../domain/time/localTime';
 import { useDevice, useLocale } from '../../hooks/useStores';
 import { useTick } from '../../hooks/useTick';
+import type { Locale } from '../../i18n/locale';
 import { LANDSCAPE_THEMES } from '../../theme/landscapeThemes';
 import { radii, shadows, spacing, WHITE } from '../../theme/tokens';
 import { FONT_FAMILIES } from '../../theme/typography';
@@ -16,8 +17,18 @@ interface LockScreenPreviewProps {
   children?: ReactNode;
 }
 
+/** "9:41": a lock screen's clock has no AM or PM. */
+function formatClock(locale: Locale, localMs: number): string {
+  const hour = Math.floor(localMs / HOUR_MS) % 24;
+  const minute = Math.floor(localMs / MINUTE_MS) % 60;
+  const hourText = locale.uses24HourClock
+    ? locale.formatTwoDigits(hour)
+    : locale.formatPlainNumber(hour % 12 || 12);
+  return `${hourText}:${locale.formatTwoDigits(minute)}`;
+}
+
 export function LockScreenPreview({ inlineWidgets, children }: LockScreenPreviewProps) {
-  const { formatDate, formatTime } = useLocale();
+  const locale = useLocale();
   const timeZone = useDevice((device) => device.timeZone);
   const minuteMs = useTick((nowMs) => nowMs - (nowMs % MINUTE_MS));
   const localMs = toLocalMs(minuteMs, timeZone);
@@ -29,11 +40,11 @@ export function LockScreenPreview({ inlineWidgets, children }: LockScreenPreview
         <View aria-hidden style={styles.clock}>
           {!inlineWidgets && (
             <PreviewText color={WHITE} size={15} style={styles.date}>
-              {formatDate(floorToDay(localMs), 'weekdayDayMonth')}
+              {locale.formatDate(floorToDay(localMs), 'weekdayDayMonth')}
             </PreviewText>
           )}
           <PreviewText color={WHITE} font={FONT_FAMILIES.semibold} size={54}>
-            {formatTime(localMs)}
+            {formatClock(locale, localMs)}
           </PreviewText>
         </View>
       </View>

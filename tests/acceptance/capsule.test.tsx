@@ -63,6 +63,17 @@ describe('opening', () => {
     expect(queryMessage()).toBeNull();
   });
 
+  test('makes each photo focusable by a screen reader', async () => {
+    const { services, setNow } = await openComposer();
+    services.photoPicker.photos = [PHOTO];
+    await press('Add photos');
+    await press('Seal');
+    await press('Seal it');
+    await setNow(TOMORROW);
+    await pressOpen();
+    expect(screen.getByLabelText('Photo 1')).toHaveProp('accessible', true);
+  });
+
   test('reveals the message, also after a lapse', async () => {
     const { stores, setNow } = await openCapsuleScreen({ hasCapsule: true });
     await act(() => setPremium(stores, false));

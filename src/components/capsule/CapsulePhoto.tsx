@@ -22,7 +22,8 @@ export function CapsulePhoto({ path, index }: { path: string; index: number }) {
         // A disk cache would store the photo unencrypted.
         <Image
           source={{ uri }}
-          alt={t('capsule.photoLabel', { number: index + 1 })}
+          accessible
+          accessibilityLabel={t('capsule.photoLabel', { number: index + 1 })}
           cachePolicy="none"
           transition={durations.normal}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}

@@ -29,7 +29,13 @@ export function OpenedCapsule({ capsule, eventTitle, headerEnd }: OpenedCapsuleP
         <AppText variant="caption" color={CAPSULE_COLORS.fadedInk}>
           {t('capsule.written', { date })}
         </AppText>
-        <AppText role="heading" variant="title" color={CAPSULE_COLORS.ink} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1.5}
+          color={CAPSULE_COLORS.ink}
+          style={styles.title}
+        >
           {eventTitle}
         </AppText>
         {capsule.message !== '' && (

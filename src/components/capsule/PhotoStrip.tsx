@@ -23,7 +23,14 @@ function Thumbnail({ path, label, onRemove }: { path: string; label: string; onR
   return (
     <Touchable label={label} onPress={onRemove} style={styles.tile}>
       {/* A disk cache would store the photo unencrypted. */}
-      {uri && <Image source={{ uri }} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View style={styles.removeMark}>
         <Icon name="close" size={14} />
       </View>

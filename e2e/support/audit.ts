@@ -63,8 +63,12 @@ export function findClippedText(page: Page): Promise<string[]> {
       }
       return false;
     }
-    return [...document.querySelectorAll('div[dir=auto], h1[dir=auto]')]
-      .filter((element) => element.checkVisibility() && element.textContent && isClipped(element))
-      .map((element) => `clipped: ${element.textContent}`);
+    return (
+      [...document.querySelectorAll('div[dir=auto], h1[dir=auto]')]
+        // The share sheet lays out a second card out of sight, only to capture it.
+        .filter((element) => !element.closest('[data-testid=captured-card]'))
+        .filter((element) => element.checkVisibility() && element.textContent && isClipped(element))
+        .map((element) => `clipped: ${element.textContent}`)
+    );
   });
 }

@@ -33,6 +33,24 @@ function scaleText(): void {
   );
 }
 
+function setFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.evaluate(async (scale) => {
+    globalThis.yonday?.setFontScale(scale);
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  }, fontScale);
+}
+
+/** Uses the setting where there is one, because react-native-web can miss a media change. */
+async function setAppearance(page: Page, appearance: 'light' | 'dark'): Promise<void> {
+  const isApp = await page.evaluate(() => 'yonday' in globalThis);
+  if (isApp)
+    await page.evaluate(
+      (value) => yonday.stores.settings.setState({ appearance: value }),
+      appearance,
+    );
+  else await page.emulateMedia({ colorScheme: appearance });
+}
+
 function setLanguage(page: Page, language: string): Promise<void> {
   // The share page is not the app, and has a scene of its own in Arabic.
   return page.evaluate(
@@ -48,13 +66,15 @@ export async function withVariant(
   task: () => Promise<void>,
 ): Promise<void> {
   if (variant === 'light' || variant === 'dark') {
-    await page.emulateMedia({ colorScheme: variant });
+    await setAppearance(page, variant);
     await task();
-    await page.emulateMedia({ colorScheme: 'light' });
+    await setAppearance(page, 'light');
   } else if (variant === 'large') {
+    await setFontScale(page, 2);
     await page.evaluate(scaleText);
     await task();
     await page.evaluate(() => document.getElementById('large-text')?.remove());
+    await setFontScale(page, 1);
   } else {
     await setLanguage(page, variant);
     await task();

@@ -1,3 +1,4 @@
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -13,8 +14,13 @@ interface ActionTileProps {
 
 export function ActionTile({ icon, label, isActive = false, onPress }: ActionTileProps) {
   const styles = useStyles();
+  const flexBasis = useIsTextLarge() ? '45%' : 0;
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.tile, isActive && styles.active]}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.tile, { flexBasis }, isActive && styles.active]}
+    >
       <Icon name={icon} tone={isActive ? 'onAccent' : 'accent'} />
       <AppText variant="caption" tone={isActive ? 'onAccent' : 'text'} isCentered>
         {label}
@@ -26,7 +32,6 @@ export function ActionTile({ icon, label, isActive = false, onPress }: ActionTil
 const useStyles = createStylesHook((palette) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 56,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

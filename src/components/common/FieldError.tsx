@@ -23,5 +23,5 @@ export function FieldError({ message }: { message: string | undefined }) {
 
 const styles = StyleSheet.create({
   error: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

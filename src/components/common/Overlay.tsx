@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { useLocale } from '../../hooks/useStores';
@@ -41,7 +41,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps) {
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
           style={StyleSheet.absoluteFill}
         />
         <KeyboardAvoidingView behavior="padding" style={[styles.content, styles[placement]]}>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { AppText } from './AppText';
 import { Surface } from './Surface';
 
@@ -13,8 +14,9 @@ interface StatTileProps {
 
 /** For use in a wrapping row. */
 export function StatTile({ figure, unit, label }: StatTileProps) {
+  const flexBasis = useIsTextLarge() ? '100%' : 130;
   return (
-    <Surface accessible style={styles.tile}>
+    <Surface accessible style={[styles.tile, { flexBasis }]}>
       <AppText variant="figure" maxFontSizeMultiplier={1.4}>
         {figure}
         {unit && (
@@ -27,6 +29,6 @@ export function StatTile({ figure, unit, label }: StatTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 130, gap: 0 },
+  tile: { flexGrow: 1, gap: 0 },
   unit: { lineHeight: undefined },
 });

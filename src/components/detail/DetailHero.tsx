@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { COUNTER_UNITS } from '../../domain/records/eventDisplay';
 import type { EventRecord } from '../../domain/records/recordTypes';
 import { useNextOccurrence, useUnitSegment } from '../../hooks/useCounter';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useCounterSchedule, useEventDisplay } from '../../hooks/useRecords';
 import { useDevice, useLocale } from '../../hooks/useStores';
 import { useUpdateDisplay } from '../../hooks/useUpdateDisplay';
@@ -42,7 +43,9 @@ export function DetailHero({ event, look, topInset }: DetailHeroProps) {
   const detail = hasTodayMark
     ? locale.t('counter.today')
     : formatYearNumber(locale, event, occurrence);
-  const leavesRoomForSun = segment.amounts.length === 1 && segment.phase === 'counting';
+  const isTextLarge = useIsTextLarge();
+  const leavesRoomForSun =
+    !isTextLarge && segment.amounts.length === 1 && segment.phase === 'counting';
   const nextUnit = COUNTER_UNITS[COUNTER_UNITS.indexOf(display.unit) + 1] ?? COUNTER_UNITS[0];
   const unitSwitch = {
     accessibilityHint: locale.t('detail.switchUnitHint'),

@@ -4,9 +4,9 @@ import type { UnitSegment } from '../../domain/units';
 import { useLocale } from '../../hooks/useStores';
 import { getAmountTexts, getPhaseText } from '../../i18n/counterText';
 import type { EventLook } from '../../theme/eventLook';
-import { CLOCK_DIRECTION, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { listTimeParts, TimeDigits } from './TimeDigits';
+import { CardTime } from './CardTime';
 
 interface CardCounterProps {
   segment: UnitSegment;
@@ -38,16 +38,7 @@ export function CardCounter({ segment, look }: CardCounterProps) {
             </AppText>
           ))}
       </AppText>
-      <View testID="counter-time" style={[styles.time, CLOCK_DIRECTION]}>
-        {listTimeParts(segment).map((part) => (
-          <View key={part} style={styles.timePart}>
-            <TimeDigits {...textProps} segment={segment} part={part} style={styles.digits} />
-            <AppText {...textProps} variant="caption">
-              {locale.t(`counter.short.${part}`)}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <CardTime segment={segment} color={look.theme.textColor} />
     </View>
   );
 }
@@ -57,15 +48,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  amounts: { flexShrink: 1 },
+  amounts: { flexGrow: 1, flexShrink: 1 },
   numerals: { fontSize: 44, lineHeight: 54, fontVariant: ['tabular-nums'] },
   compactNumerals: { fontSize: 26, lineHeight: 38 },
   // A nested text's line height would otherwise replace that of the numerals.
   inlineLabel: { lineHeight: undefined },
-  time: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
-  timePart: { flexDirection: 'row', alignItems: 'baseline', gap: 1 },
-  digits: { fontSize: 17 },
 });

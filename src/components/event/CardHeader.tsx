@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Occurrence } from '../../domain/occurrences';
 import { type EventContent, toKnownCategory } from '../../domain/records/event';
-import { toDate } from '../../domain/time/calendar';
 import { useNextOccurrence } from '../../hooks/useCounter';
-import { useDevice, useLocale } from '../../hooks/useStores';
-import { useToday } from '../../hooks/useTick';
-import { formatOccurrence, formatYearNumber } from '../../i18n/eventText';
+import { useLocale } from '../../hooks/useStores';
 import { withOpacity } from '../../theme/contrast';
 import type { EventLook } from '../../theme/eventLook';
 import { radii, spacing } from '../../theme/tokens';
@@ -17,26 +13,15 @@ import { CATEGORY_ICONS } from './categoryIcons';
 
 interface CardHeaderProps {
   event: EventContent;
-  /** The occurrence that the counter measures to or from. */
-  occurrence: Occurrence;
+  caption: string;
   look: EventLook;
   children: ReactNode;
 }
 
-export function CardHeader({ event, occurrence, look, children }: CardHeaderProps) {
+export function CardHeader({ event, caption, look, children }: CardHeaderProps) {
   const locale = useLocale();
-  const deviceTimeZone = useDevice((device) => device.timeZone);
   const { hasTodayMark } = useNextOccurrence(event);
   const color = look.theme.textColor;
-
-  const isThisYear = toDate(occurrence.localMs).slice(0, 4) === useToday().slice(0, 4);
-  const dateStyle = isThisYear ? 'weekdayDayMonth' : 'medium';
-  const date = formatOccurrence(locale, occurrence, {
-    allDay: event.allDay,
-    dateStyle,
-    deviceTimeZone,
-  });
-  const yearNumber = formatYearNumber(locale, event, occurrence);
 
   return (
     <View style={styles.header}>
@@ -59,7 +44,7 @@ export function CardHeader({ event, occurrence, look, children }: CardHeaderProp
           {event.title}
         </AppText>
         <AppText variant="caption" color={color}>
-          {yearNumber ? locale.t('event.dateWithDetail', { date, detail: yearNumber }) : date}
+          {caption}
         </AppText>
       </View>
       <View style={styles.marks}>

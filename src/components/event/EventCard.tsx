@@ -16,6 +16,7 @@ import { CardCounter } from './CardCounter';
 import { CardHeader } from './CardHeader';
 import { EventBackground } from './EventBackground';
 import { type CounterInteraction, SpokenCounter } from './SpokenCounter';
+import { useCardCaption } from './useCardCaption';
 
 interface EventCardProps {
   /** Must keep its identity between renders, or the counter is recomputed. */
@@ -53,6 +54,7 @@ export function EventCard({
   const look = previewLook ?? eventLook;
   const segment = useUnitSegment(schedule, unitChoice);
   const isTextLarge = useIsTextLarge();
+  const caption = useCardCaption(event, segment.occurrence);
   const zeroCount = useZeroCount(segment);
   const progressHeight = event.startAt === null ? 0 : PROGRESS_ROW_HEIGHT;
 
@@ -60,7 +62,7 @@ export function EventCard({
     <SpokenCounter
       title={event.title}
       segment={segment}
-      interaction={interaction}
+      interaction={interaction && { accessibilityHint: caption, ...interaction }}
       style={styles.shadow}
     >
       <View style={[styles.card, { minHeight: 142 + progressHeight }]}>
@@ -69,7 +71,7 @@ export function EventCard({
           layout={isTextLarge ? 'backdrop' : 'card'}
           bottomInset={progressHeight}
         />
-        <CardHeader event={event} occurrence={segment.occurrence} look={look}>
+        <CardHeader event={event} caption={caption} look={look}>
           {renderMarks?.(look.theme.textColor)}
         </CardHeader>
         <View>

@@ -27,7 +27,7 @@ export function ThemeSwatches({ selectedThemeId, onSelect }: ThemeSwatchesProps)
           onPress={() => onSelect(themeId)}
           style={[styles.swatch, themeId === selectedThemeId && styles.selected]}
         >
-          <Illustration landscapeId={themeId} size={38} />
+          <Illustration landscapeId={themeId} size={36} />
         </Touchable>
       ))}
     </View>

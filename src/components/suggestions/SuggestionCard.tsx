@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import { EVENT_DEFAULTS, toKnownCategory } from '../../domain/records/event';
@@ -17,9 +17,6 @@ import { Surface } from '../common/Surface';
 import { CATEGORY_ICONS } from '../event/categoryIcons';
 import { EventBackground } from '../event/EventBackground';
 
-/** With larger text the title needs the width of the tile. */
-const MAX_TILE_FONT_SCALE = 1.5;
-
 interface SuggestionCardProps {
   suggestion: Suggestion;
   onAccept(): void;
@@ -31,7 +28,7 @@ export function SuggestionCard({ suggestion, onAccept, onDismiss }: SuggestionCa
   const { t } = locale;
   const deviceTimeZone = useDevice((device) => device.timeZone);
   const event = { ...EVENT_DEFAULTS, ...suggestion.event };
-  const hasTile = useWindowDimensions().fontScale <= MAX_TILE_FONT_SCALE;
+  const hasTile = !useIsTextLarge();
   const look = useEventLook(event);
   const { occurrence } = useNextOccurrence(suggestion.event);
 

@@ -5,6 +5,7 @@ import { EVENT_DEFAULTS, toKnownCategory } from '../../domain/records/event';
 import type { Suggestion } from '../../domain/suggestions/suggestions';
 import { useNextOccurrence } from '../../hooks/useCounter';
 import { useEventLook } from '../../hooks/useEventLook';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useDevice, useLocale } from '../../hooks/useStores';
 import { formatOccurrence } from '../../i18n/eventText';
 import { formatOffset } from '../../i18n/reminderText';

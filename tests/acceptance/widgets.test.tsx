@@ -111,6 +111,18 @@ describe('Widgets Setup', () => {
     expect(services.widgets.files.getState().json).toContain('Trip');
   });
 
+  test('offers the exact-alarm setting while Android denies it', async () => {
+    const { services, stores } = await openWidgets([buildWidgetConfig('a')]);
+    await act(async () => {
+      services.device.setPermission('exactAlarms', 'denied');
+      await stores.notifications.getState().reschedule();
+    });
+
+    await press('Open Settings');
+
+    expect(services.notifications.canScheduleExactAlarms()).toBe(true);
+  });
+
   test('gives the installation steps of this platform', async () => {
     await openWidgets();
     await press('How to add a widget');

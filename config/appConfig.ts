@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 import { PALETTES } from '../src/theme/tokens';
 import { localesPlugin, nativeLocales } from './locales';
-import { privacyBlockedPermissions, privacyPlugins } from './privacy';
+import { privacyBlockedPermissions, privacyManifest, privacyPlugins } from './privacy';
 import { remindersAndroidPermissions, remindersPlugins } from './reminders';
 import { getLinkConfig } from './sharing';
 import { widgetEntitlements, widgetInfoPlist, widgetPlugins } from './widgets';
@@ -27,6 +27,7 @@ export function createAppConfig(): ExpoConfig {
       appleTeamId: process.env.APPLE_TEAM_ID,
       supportsTablet: true,
       entitlements: widgetEntitlements,
+      privacyManifests: privacyManifest,
       infoPlist: widgetInfoPlist,
       ...links.ios,
     },

@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import german from '../../src/i18n/locales/de.json';
+
 const directory = process.env.PREBUILD_DIRECTORY ?? '.';
 const readText = (path) => readFileSync(join(directory, path), 'utf8');
 
@@ -38,4 +40,39 @@ test('Android does not back up the database, which is unreadable without its key
   expect(readText('android/app/src/main/AndroidManifest.xml')).toContain(
     'android:allowBackup="false"',
   );
+});
+
+test('the iOS privacy manifest declares the synced content', () => {
+  expect(readText('ios/Yonday/PrivacyInfo.xcprivacy')).toContain(
+    'NSPrivacyCollectedDataTypeOtherUserContent',
+  );
+});
+
+test('the iOS permission prompts are translated', () => {
+  expect(readText('ios/Yonday/Supporting/de.lproj/InfoPlist.strings')).toContain(
+    german.permissionPrompts.calendar,
+  );
+});
+
+test('the Android app declares only the permissions in use', () => {
+  const declarations = readText('android/app/src/main/AndroidManifest.xml').match(
+    /<uses-permission[^>]*>/g,
+  );
+  const names = declarations
+    .filter((declaration) => !declaration.includes('tools:node="remove"'))
+    .map((declaration) => /permission\.(\w+)/.exec(declaration)[1]);
+
+  expect(names.sort()).toEqual([
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
+    'POST_PROMOTED_NOTIFICATIONS',
+    'READ_CALENDAR',
+    'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+    'WRITE_CALENDAR',
+  ]);
 });

@@ -1,5 +1,6 @@
 import { UTCDate } from '@date-fns/utc';
-import { addMonths, differenceInMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { applicationId } from 'expo-application';
 import { openURL } from 'expo-linking';
 

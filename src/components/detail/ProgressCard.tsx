@@ -15,6 +15,7 @@ import { Surface } from '../common/Surface';
 import { ProgressBar } from '../progress/ProgressBar';
 import { ProgressGrid } from '../progress/ProgressGrid';
 import { ProgressRing } from '../progress/ProgressRing';
+import { SpokenProgress } from '../progress/SpokenProgress';
 
 interface ProgressCardProps {
   event: EventRecord;
@@ -42,13 +43,9 @@ export function ProgressCard({ event, accentColor }: ProgressCardProps) {
     <Surface testID={`progress-${progressStyle}`} style={styles.card}>
       <View style={styles.header}>
         {progressStyle === 'ring' && <ProgressRing {...progressProps} size={84} strokeWidth={10} />}
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('detail.progress')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
+        <SpokenProgress
+          label={t('detail.progress')}
+          percent={percent}
           style={progressStyle === 'ring' ? styles.stackedFigures : styles.figures}
         >
           <AppText variant="figure" maxFontSizeMultiplier={1.4}>
@@ -59,7 +56,7 @@ export function ProgressCard({ event, accentColor }: ProgressCardProps) {
               {t('detail.progressDays', { elapsed: elapsedDays, count: totalDays })}
             </AppText>
           )}
-        </View>
+        </SpokenProgress>
         <IconButton
           icon="swap-horizontal"
           label={t(`detail.showProgressAs.${nextStyle}`)}

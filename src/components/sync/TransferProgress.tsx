@@ -7,6 +7,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../progress/ProgressBar';
+import { SpokenProgress } from '../progress/SpokenProgress';
 
 export function TransferProgress({ direction, fraction }: SyncProgress) {
   const palette = usePalette();
@@ -14,15 +15,7 @@ export function TransferProgress({ direction, fraction }: SyncProgress) {
   const percent = Math.floor(fraction * 100);
   const label = t(`sync.progress.${direction}`);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.container}
-    >
+    <SpokenProgress label={label} percent={percent} style={styles.container}>
       <View style={styles.line}>
         <Icon
           name={direction === 'backup' ? 'cloud-upload-outline' : 'cloud-download-outline'}
@@ -37,7 +30,7 @@ export function TransferProgress({ direction, fraction }: SyncProgress) {
         </AppText>
       </View>
       <ProgressBar percent={percent} color={palette.accent} trackColor={palette.border} />
-    </View>
+    </SpokenProgress>
   );
 }
 

@@ -1,11 +1,10 @@
 import ICAL from 'ical.js';
 
 import { MAX_OFFSET_MINUTES } from '../../records/reminder';
+import { DAY_MINUTES } from '../../reminders/offsets';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../time/localTime';
 import { type IcsComponent, listChildren, readProperties, readText } from './icsComponents';
 import { type IcsDate, parseIcsDate, readIcsDates } from './icsDates';
-
-const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
 interface AlarmContext {
   event: IcsComponent;
